@@ -1,0 +1,40 @@
+/** Tests in these directories load React Native and run once per phone platform. */
+export const NATIVE_TEST_DIRECTORIES = [
+  'acceptance',
+  'components',
+  'platform',
+  'screens',
+  'widgets',
+].map((name) => `<rootDir>/test/${name}/`);
+
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@?firebase',
+  '@formatjs',
+  '@gorhom',
+  '@kingstinct',
+  '@noble',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'd3-hierarchy',
+  'p-limit',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: NATIVE_TEST_DIRECTORIES,
+    setupFiles: ['<rootDir>/test/support/setUpNativeModules.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+// jest-expo replaces the global fetch with a mock unless this variable is set.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,0 +1,10 @@
+import { NATIVE_TEST_DIRECTORIES } from './jest.native.config.js';
+
+/** Rules, services and functions run as native ES modules, with no transform. */
+export default {
+  displayName: 'node',
+  roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: NATIVE_TEST_DIRECTORIES,
+  testTimeout: 120_000,
+  transform: {},
+};
