@@ -1,0 +1,2 @@
+// The production entry: every handler with its real adapters.
+export {};
