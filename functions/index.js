@@ -1,2 +1,7 @@
 // The production entry: every handler with its real adapters.
-export {};
+import { connectAdmin } from './src/firestore/connectAdmin.js';
+import { createProfileFunctions } from './src/profile/createProfileFunctions.js';
+
+const admin = connectAdmin();
+
+export const { createProfile } = createProfileFunctions(admin);

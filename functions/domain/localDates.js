@@ -1,29 +1,26 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-function padNumber(value) {
-  return String(value).padStart(2, '0');
-}
-
-function toZonedDate(instant, timeZone) {
-  const zonedDate = new TZDate(new Date(instant).getTime(), timeZone);
-  if (Number.isNaN(zonedDate.getTime())) {
+/** Returns `YYYY-MM-DDTHH:mm…` as shown by clocks in `timeZone`. */
+function formatWallClock(instant, timeZone) {
+  const date = new Date(instant);
+  const offsetMinutes = tzOffset(timeZone, date);
+  if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`instant ${instant} or timeZone ${timeZone} is invalid`);
   }
-  return zonedDate;
+  return new Date(date.getTime() + offsetMinutes * MINUTE_MS).toISOString();
 }
 
 /** Returns the calendar day, `YYYY-MM-DD`, of a Date or ISO string in `timeZone`. */
 export function getLocalDate(instant, timeZone) {
-  const date = toZonedDate(instant, timeZone);
-  return `${date.getFullYear()}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
+  return formatWallClock(instant, timeZone).slice(0, 10);
 }
 
 /** Returns the wall-clock time, `HH:mm`, of a Date or ISO string in `timeZone`. */
 export function getLocalTime(instant, timeZone) {
-  const date = toZonedDate(instant, timeZone);
-  return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
+  return formatWallClock(instant, timeZone).slice(11, 16);
 }
 
 /**

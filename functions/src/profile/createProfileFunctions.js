@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { timeZoneSchema } from '../../domain/fieldSchemas.js';
+import { addSyncFields, getUserRef, toRecord } from '../firestore/userRecords.js';
+import { createUserEndpoint } from '../http/endpoints.js';
+
+function buildNewProfile({ email, timeZone, now }) {
+  return {
+    email,
+    timeZone,
+    createdAt: now.toISOString(),
+    plan: 'free',
+    planRenewsAt: null,
+    freeSecondsUsed: 0,
+    haptics: true,
+    nudgeTimes: [],
+    nudgeStyle: 'discreet',
+    dismissedGeneralPromptIds: [],
+    disclaimerAckAt: null,
+    onboardedAt: null,
+  };
+}
+
+export function createProfileFunctions({ auth, firestore, clock }) {
+  /** Creates the user document on the first sign-in. An existing one is returned unchanged. */
+  async function createProfile({ uid, token, params }) {
+    const userRef = getUserRef(firestore, uid);
+    await firestore.runTransaction(async (transaction) => {
+      if ((await transaction.get(userRef)).exists) return;
+      const profile = buildNewProfile({ ...params, email: token.email, now: clock.now() });
+      transaction.create(userRef, addSyncFields(profile));
+    });
+    return { profile: toRecord(await userRef.get()) };
+  }
+
+  return {
+    createProfile: createUserEndpoint({
+      auth,
+      schema: z.strictObject({ timeZone: timeZoneSchema }),
+      handle: createProfile,
+    }),
+  };
+}

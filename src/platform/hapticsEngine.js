@@ -1,0 +1,10 @@
+import * as Haptics from 'expo-haptics';
+
+const EFFECTS = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+export const hapticsEngine = { play: (kind) => EFFECTS[kind]() };

@@ -1,0 +1,4 @@
+/** Reports an error of background work that has no screen to show it. Pass no journal text. */
+export const logger = {
+  error: (error) => console.error(error),
+};

@@ -1,0 +1,23 @@
+import { createAccount } from './account/createAccount.js';
+import { createHaptics } from './createHaptics.js';
+import { openUserServices } from './openUserServices.js';
+import { createLocalStore } from './storage/createLocalStore.js';
+import { openPreferences } from './storage/openPreferences.js';
+
+const DEFAULT_PREFERENCES = { appearance: 'system', textScale: 1, crisisCountry: null };
+
+/** Builds the app's services on `adapters`, and opens the journal of the last user. */
+export async function openServices(adapters) {
+  const deviceStore = createLocalStore({ ...adapters, scope: 'device' });
+  const preferences = await openPreferences(deviceStore, DEFAULT_PREFERENCES);
+  const account = createAccount({
+    ...adapters,
+    deviceStore,
+    openUserServices: (options) => openUserServices({ ...options, adapters }),
+  });
+  const haptics = createHaptics({ ...adapters, account });
+  const services = { ...adapters, deviceStore, preferences, account, haptics };
+
+  await account.restore();
+  return services;
+}

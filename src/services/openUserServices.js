@@ -1,0 +1,42 @@
+import { openCoreServices } from './openCoreServices.js';
+
+/**
+ * The features of a signed-in user, in dependency order. Each factory receives the adapters, the
+ * core services and the features above it, and may be asynchronous. A feature may implement
+ * `start()` and `stop()` for background work, and `erase()` for data outside the local store.
+ */
+const FEATURE_FACTORIES = {
+  // Recording and sessions
+
+  // Subscription
+
+  // Journal
+
+  // Between sessions
+
+  // Privacy and the phone
+};
+
+export async function openUserServices({ adapters, user, api, accountStore }) {
+  const core = await openCoreServices({ adapters, user, api });
+  const features = {};
+  for (const [name, createFeature] of Object.entries(FEATURE_FACTORIES)) {
+    features[name] = await createFeature({ ...adapters, ...core, ...features, accountStore });
+  }
+  const lifecycles = [core.sync, ...Object.values(features)];
+
+  function start() {
+    lifecycles.forEach((service) => service.start?.());
+  }
+
+  async function stop() {
+    for (const service of [...lifecycles].reverse()) await service.stop?.();
+  }
+
+  async function erase() {
+    for (const service of lifecycles) await service.erase?.();
+    await core.localStore.erase();
+  }
+
+  return { ...core, ...features, start, stop, erase };
+}

@@ -1,0 +1,61 @@
+import { COLLECTIONS } from 'afterword-functions/domain/collections';
+import { getChangedTextFields, hasUnsentText } from '../records/outboxEntries.js';
+import { pickFields, pickOwnerFields } from '../records/ownerFields.js';
+import { hashTextField } from '../records/textHashes.js';
+
+/** Whether the server holds text in `field` that this phone's user has not seen. */
+function isUnseenText(entry, serverRecord, field) {
+  return (
+    Boolean(serverRecord[field]) &&
+    serverRecord[field] !== entry.fields[field] &&
+    !entry.replacedTextHashes.includes(hashTextField(serverRecord, field))
+  );
+}
+
+/** The containment checks make a replay after a lost response change nothing. */
+function joinTexts(serverText, localText, separator) {
+  if (!localText || serverText.includes(localText)) return serverText;
+  if (localText.includes(serverText)) return localText;
+  return serverText + separator + localText;
+}
+
+function mergeDeletion(entry, serverRecord) {
+  if (serverRecord?.isDeleted) return {};
+  const hasUnseenText =
+    serverRecord !== null &&
+    COLLECTIONS[entry.collection].textFields.some((field) =>
+      isUnseenText(entry, serverRecord, field),
+    );
+  const copy = hasUnseenText ? pickOwnerFields(entry.collection, serverRecord) : undefined;
+  return { replacement: { isDeleted: true }, copy };
+}
+
+function mergeUpdate(entry, serverRecord) {
+  const { conflictSeparator } = COLLECTIONS[entry.collection];
+  const changes = pickFields(entry.fields, entry.changedFields);
+  let copy;
+  for (const field of getChangedTextFields(entry)) {
+    if (!isUnseenText(entry, serverRecord, field)) continue;
+    if (conflictSeparator) {
+      changes[field] = joinTexts(serverRecord[field], entry.fields[field], conflictSeparator);
+    } else {
+      delete changes[field];
+      if (entry.fields[field]) copy = entry.fields;
+    }
+  }
+  return { changes: Object.keys(changes).length > 0 ? changes : undefined, copy };
+}
+
+/**
+ * Decides what pushing an outbox entry writes, given the server's record or null.
+ *
+ * @returns {{ replacement?: object, changes?: object, copy?: object }} `replacement` is the whole
+ *   document, `changes` updates some of its fields, and `copy` is a new record that keeps text
+ *   which would otherwise be lost.
+ */
+export function mergeEntry(entry, serverRecord) {
+  if (entry.isDeleted) return mergeDeletion(entry, serverRecord);
+  if (serverRecord === null) return { replacement: entry.fields };
+  if (serverRecord.isDeleted) return hasUnsentText(entry) ? { copy: entry.fields } : {};
+  return mergeUpdate(entry, serverRecord);
+}
