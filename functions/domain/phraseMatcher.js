@@ -23,6 +23,11 @@ export function splitWords(text) {
   return normalizedText.match(/[a-z0-9à-ÿ]+|\./g) ?? [];
 }
 
+/** Returns the set of the words in `text`. */
+export function createWordSet(text) {
+  return new Set(text.split(/\s+/));
+}
+
 function parseStep(source) {
   const alternatives = source.replace('?', '').split('/');
   return {

@@ -24,6 +24,9 @@ export const THEME_IDS = Object.keys(THEMES);
 const TIER_WEIGHTS = { strong: 3, medium: 1.5, weak: 0.5 };
 const MAX_THEME_COUNT = 6;
 const MIN_SCORE = 1;
+// People tend to name their subject first.
+const OPENING_WORD_COUNT = 15;
+const OPENING_FACTOR = 2;
 const MIN_SHARE_OF_BEST_SCORE = 0.15;
 
 const findPhrases = createPhraseMatcher([
@@ -46,10 +49,8 @@ function scoreThemes(words) {
     const key = `${label.themeId} ${words.slice(startIndex, endIndex).join(' ')}`;
     const useCount = (useCounts.get(key) ?? 0) + 1;
     useCounts.set(key, useCount);
-    scores.set(
-      label.themeId,
-      (scores.get(label.themeId) ?? 0) + label.weight / Math.sqrt(useCount),
-    );
+    const weight = startIndex < OPENING_WORD_COUNT ? label.weight * OPENING_FACTOR : label.weight;
+    scores.set(label.themeId, (scores.get(label.themeId) ?? 0) + weight / Math.sqrt(useCount));
   }
   return Array.from(scores, ([themeId, score]) => ({ themeId, score }));
 }
