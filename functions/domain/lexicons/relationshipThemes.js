@@ -36,8 +36,8 @@ export const RELATIONSHIP_THEMES = {
       my/your _? sister*/brother*/sibling*, in law/laws, stepm*/stepdad/stepfather, family member*`,
     medium: `family/familys/families, mom/mum/mother, dad/father, parents, sister*, brother*, sibling*,
       grandm*/grandp*/grandfather*, aunt/uncle/cousin*, relatives, niece*/nephew*, relative, grandson*/granddaughter*/grandchild*/grandkid*,
-      my/your family,
-    weak: `growing/grew up, childhood, thanksgiving, holidays, daughter*, son, my/our/your _? _? son/sons/daughter*,
+      my/your family`,
+    weak: `growing/grew up, childhood, thanksgiving, holidays, daughter*, son, my/our/your _? _? son/sons/daughter*`,
   },
   parenting: {
     name: 'Parenting',
@@ -54,7 +54,7 @@ export const RELATIONSHIP_THEMES = {
     strong: `friendship*, best/close friend/friends, make/making/no/any/lost/losing new? friends, social life`,
     medium: `friend/friends, roommate*/flatmate*/housemate*, socializ*/socialis*, fit/fitting in,
       other/new/around people, social situations/skills, bully/bullying/bullies,
-      with/trust/to others, meet/meeting new? people, bestfriend*,
+      with/trust/to others, meet/meeting new? people, bestfriend*`,
     weak: `social, hang/hanging out, peers, neighbo*, people/peoples, others, lonel*, invited, awkward`,
   },
   boundaries: {
