@@ -55,5 +55,23 @@ export function createCollectionCache({ collection, localStore, outbox, onPageLo
     return newerRecords.map((record) => record.id);
   }
 
-  return { store, load, refresh, putServerRecords, get: (id) => recordsById.get(id) ?? null };
+  async function overwriteFields(ids, fields) {
+    await load();
+    const cachedRecords = ids.map(table.get).filter((record) => record !== null);
+    await table.putMany(cachedRecords.map((record) => ({ ...record, ...fields })));
+  }
+
+  function isDeleted(id) {
+    return Boolean(table?.get(id)?.isDeleted || outbox.get(getEntryId(collection, id))?.isDeleted);
+  }
+
+  return {
+    store,
+    load,
+    refresh,
+    putServerRecords,
+    overwriteFields,
+    isDeleted,
+    get: (id) => recordsById.get(id) ?? null,
+  };
 }

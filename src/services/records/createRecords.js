@@ -109,6 +109,15 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
     });
   }
 
+  /** Overwrites server-written `fields` on this phone, when the server clears them too. */
+  async function redact(collection, ids, fields) {
+    if (ids.length === 0) return;
+    await runExclusively(async () => {
+      await caches[collection].overwriteFields(ids, fields);
+      caches[collection].refresh(ids);
+    });
+  }
+
   /** Stores the result of pushing `entry`, and dequeues it unless it was edited meanwhile. */
   function confirmEntry(entry, serverRecords) {
     return runExclusively(async () => {
@@ -130,6 +139,8 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
     load: (collection) => caches[collection].load(),
     /** Like `get`, but synchronous. It returns null until the collection has loaded. */
     getLoaded: (collection, id) => caches[collection].get(id),
+    /** Whether a record of a loaded collection was deleted, as opposed to not yet pulled. */
+    isDeleted: (collection, id) => caches[collection].isDeleted(id),
     get,
     getAll,
     create,
@@ -137,6 +148,7 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
     remove,
     applyServerRecords,
     purge,
+    redact,
     confirmEntry,
     setEntryRejected,
   };
