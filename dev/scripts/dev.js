@@ -1,13 +1,22 @@
 import { parseArgs } from 'node:util';
 import { PORTS, PREVIEW_URL } from '../emulatorSettings.js';
 import { runWithStack } from '../stack/runWithStack.js';
+import { selectTranscriberName } from '../transcription/selectTranscriberName.js';
 
 const { values: flags } = parseArgs({
   options: {
     lan: { type: 'boolean', default: false },
     'backend-only': { type: 'boolean', default: false },
-    transcriber: { type: 'string', default: 'scripted' },
+    transcriber: { type: 'string' },
   },
+});
+
+const transcriberName = await selectTranscriberName({
+  requestedName: flags.transcriber,
+  fallbackName: 'scripted',
+}).catch((error) => {
+  console.error(error.message);
+  process.exit(1);
 });
 
 const ROUTINE_LINE_PATTERN = /(Beginning execution of|Finished) "/;
@@ -29,7 +38,7 @@ Afterword is running.
 
   Browser preview    ${PREVIEW_URL}
   Development build  ${phoneInstruction}
-  Transcriber        ${flags.transcriber}
+  Transcriber        ${transcriberName} (@example.com accounts always get scripted)
 
 Sign-in codes are printed here. Press Ctrl-C to stop.
 `);
@@ -41,7 +50,7 @@ await runWithStack(
     includesApp: !flags['backend-only'],
     isOpenToLan: flags.lan,
     shouldKeepData: true,
-    functionsEnv: { AFTERWORD_TRANSCRIBER: flags.transcriber },
+    functionsEnv: { AFTERWORD_TRANSCRIBER: transcriberName },
     onLine: printServerLine,
     onMessage: printMessage,
   },
