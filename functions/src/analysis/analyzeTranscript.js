@@ -1,51 +1,57 @@
+import { getLocalDate } from '../../domain/localDates.js';
 import { detectSelfHarmLanguage } from '../../domain/selfHarm.js';
-import { createTopic, detectThemes, FALLBACK_THEME_ID } from '../../domain/themes.js';
+import { detectThemes, FALLBACK_THEME_ID } from '../../domain/themes.js';
+import { findHomework } from './homework.js';
+import { findKeyMoments } from './keyMoments.js';
+import { createPrompts } from './prompts.js';
+import { flagSensitiveSentences } from './sensitiveSentences.js';
+import { splitSentences } from './sentences.js';
 
-const QUESTIONS = [
-  'What stayed with you about TOPIC?',
-  'Where did TOPIC show up this week?',
-  'What is still unsaid about TOPIC?',
-];
+function detectSessionThemes(text) {
+  const themes = detectThemes(text);
+  return themes.length > 0 ? themes : [{ themeId: FALLBACK_THEME_ID, score: 0 }];
+}
 
-/** Extracts key moments, themes, homework and prompts from timed transcript segments. */
-export function analyzeTranscript({ segments, markerOffsetsSec = [] }) {
-  const text = segments.map((segment) => segment.text).join(' ');
-  if (!text.trim()) {
+/**
+ * Extracts what mattered from a transcript. Every quote is verbatim, and the result is
+ * deterministic. docs/analysis.md describes the method.
+ *
+ * @param {object} parameters
+ * @param {{ startSec: number, endSec: number, text: string }[]} parameters.segments In time order.
+ * @param {number[]} [parameters.markerOffsetsSec] When the user marked a moment.
+ * @param {string[]} [parameters.usedPromptIds] Each earlier `bankPromptId`, oldest first.
+ * @param {Date} parameters.recordedAt
+ * @param {string} parameters.timeZone
+ * @param {string | null} [parameters.nextAppointmentDate] The due date when none was said.
+ */
+export function analyzeTranscript({
+  segments,
+  markerOffsetsSec = [],
+  usedPromptIds = [],
+  recordedAt,
+  timeZone,
+  nextAppointmentDate = null,
+}) {
+  const sentences = flagSensitiveSentences(splitSentences(segments));
+  if (sentences.length === 0) {
     return { keyMoments: [], themes: [], homework: [], prompts: [], hasSelfHarmLanguage: false };
   }
-  const detectedThemes = detectThemes(text);
-  const themes = detectedThemes.length
-    ? detectedThemes
-    : [{ themeId: FALLBACK_THEME_ID, score: 0 }];
-  const { themeId } = themes[0];
-  const marked = markerOffsetsSec
-    .map((offsetSec) => segments.findLast((segment) => segment.startSec <= offsetSec))
-    .filter(Boolean)
-    .map(({ startSec, text: quote }) => ({
-      startSec,
-      quote,
-      note: 'You marked this',
-      source: 'marker',
-    }));
-  const picked = segments
-    .filter((segment) => /\bi (feel|felt|want|need|think|realized?)\b/i.test(segment.text))
-    .filter((segment) => !detectSelfHarmLanguage(segment.text))
-    .slice(0, 8)
-    .map(({ startSec, text: quote }) => ({
-      startSec,
-      quote,
-      note: 'A feeling put into words',
-      source: 'analysis',
-    }));
+
+  const text = sentences.map((sentence) => sentence.text).join(' ');
+  const themes = detectSessionThemes(text);
+  const themeIds = themes.map((theme) => theme.themeId);
+  const keyMoments = findKeyMoments({ sentences, markerOffsetsSec, themeIds });
+  const recordedDate = getLocalDate(recordedAt, timeZone);
   return {
-    keyMoments: [...marked, ...picked],
-    themes,
-    homework: [],
-    prompts: QUESTIONS.map((question, index) => ({
-      bankPromptId: `general-${index}`,
-      themeId,
-      text: question.replace('TOPIC', createTopic(themeId).name.toLowerCase()),
+    keyMoments: keyMoments.map(({ startSec, quote, note, source }) => ({
+      startSec,
+      quote,
+      note,
+      source,
     })),
+    themes,
+    homework: findHomework({ sentences, recordedDate, nextAppointmentDate }),
+    prompts: createPrompts({ themeIds, keyMoments, usedPromptIds }),
     hasSelfHarmLanguage: detectSelfHarmLanguage(text),
   };
 }

@@ -1,0 +1,95 @@
+import { createPhraseMatcher, createWordSet } from '../../domain/phraseMatcher.js';
+import { LOGISTICS_PATTERNS, MOMENT_KINDS, SMALL_TALK_PATTERNS } from './lexicons/momentCues.js';
+import { createSpan, DANGLING_WORDS } from './sentences.js';
+
+const MAX_SENTENCE_COUNT = 4;
+const MAX_WORD_COUNT = 45;
+const MAX_GAP_SEC = 4;
+
+const LEADING_FILLERS = createWordSet(`um uh er mm hmm mhm oh yeah yes okay ok well so and but right
+  like alright anyway`);
+const TRAILING_FILLERS = createWordSet('um uh er mm hmm mhm yeah so and but or because cause');
+const CONTINUATION_WORDS = createWordSet('because cause or which that then are is of to than no');
+const FILLER_PAIRS = new Set(['you know', 'i mean']);
+
+const findCues = createPhraseMatcher([
+  ...Object.entries(MOMENT_KINDS).flatMap(([kind, { strong, weak }]) => [
+    { kind, isStrong: true, patterns: strong },
+    { kind, isStrong: false, patterns: weak },
+  ]),
+  { kind: 'logistics', patterns: LOGISTICS_PATTERNS },
+  { kind: 'smallTalk', patterns: SMALL_TALK_PATTERNS },
+]);
+
+function isFillerPair(first, second) {
+  return FILLER_PAIRS.has(`${first?.token} ${second?.token}`);
+}
+
+function trimStart(words) {
+  const [first, second, third] = words;
+  if (first && (first.token === '' || LEADING_FILLERS.has(first.token))) {
+    return trimStart(words.slice(1));
+  }
+  const isAside =
+    isFillerPair(first, second) && (second.text.endsWith(',') || third?.token === 'i');
+  return isAside ? trimStart(words.slice(2)) : words;
+}
+
+function trimEnd(words) {
+  const last = words.at(-1);
+  if (last && (last.token === '' || TRAILING_FILLERS.has(last.token))) {
+    return trimEnd(words.slice(0, -1));
+  }
+  return isFillerPair(words.at(-2), last) ? trimEnd(words.slice(0, -2)) : words;
+}
+
+function isComplete(words) {
+  const last = words.at(-1);
+  if (/[-—]$/.test(last.text)) return false;
+  return /[.!?]["”]?$/.test(last.text) || !DANGLING_WORDS.has(last.token);
+}
+
+function continuesPassage(previous, sentence) {
+  return sentence.words[0].pauseSec <= MAX_GAP_SEC && !previous.text.endsWith('?');
+}
+
+function createPassage(sentences) {
+  const words = trimEnd(trimStart(sentences.flatMap((sentence) => sentence.words)));
+  if (words.length === 0) return null;
+  const span = createSpan(words);
+  return {
+    ...span,
+    quote: span.text.replace(/^[-—]+|[,;:—-]+$/g, ''),
+    endSec: words.at(-1).startSec,
+    sentences,
+    startIndex: words[0].index,
+    endIndex: words.at(-1).index + 1,
+    startsMidThought: CONTINUATION_WORDS.has(words[0].token) || /^[-—]/.test(words[0].text),
+    isComplete: isComplete(words),
+    isSensitive: sentences.some((sentence) => sentence.isSensitive),
+    cues: sentences.flatMap((sentence) => sentence.cues),
+  };
+}
+
+/**
+ * Returns every quotable run of consecutive `sentences`, with the fillers at both ends removed.
+ * Passages overlap; the caller picks among them.
+ */
+export function createPassages(sentences) {
+  const cuedSentences = sentences.map((sentence) => ({
+    ...sentence,
+    cues: findCues(sentence.tokens).map(({ label }) => label),
+  }));
+  return cuedSentences.flatMap((first, firstIndex) => {
+    const run = [first];
+    const passages = [createPassage([first])];
+    let wordCount = first.words.length;
+    for (const sentence of cuedSentences.slice(firstIndex + 1, firstIndex + MAX_SENTENCE_COUNT)) {
+      wordCount += sentence.words.length;
+      if (wordCount > MAX_WORD_COUNT || !continuesPassage(run.at(-1), sentence)) break;
+      run.push(sentence);
+      passages.push(createPassage([...run]));
+    }
+    return passages.filter(Boolean);
+  });
+}

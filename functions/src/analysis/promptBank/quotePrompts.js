@@ -1,0 +1,52 @@
+/** Questions that follow a quote, by kind of moment. A prompt's ID contains its index, so only append. */
+export const QUOTE_PROMPTS = {
+  realization: [
+    'Reading it now, what else do you see?',
+    'Where has this shown up since?',
+    'What changes if this is true?',
+    'When do you think you first sensed this?',
+    'What made it possible to see this now?',
+    'Which part of this do you want to remember?',
+    'What question does this open up for you?',
+  ],
+  feeling: [
+    'How does that feeling sit with you today?',
+    'What does that feeling need from you?',
+    'What was it like to have this said out loud?',
+    'When has that feeling eased, even a little?',
+    'What would you say to someone you love who felt this?',
+    'What does that feeling tell you about what you care about?',
+  ],
+  commitment: [
+    'How do you feel about that step today?',
+    'What would make that step easier?',
+    'What might get in the way, and what has helped before?',
+    'Why does this matter to you now?',
+    'What would the smallest version of this look like?',
+    'Who would you like beside you in this, and why?',
+  ],
+  progress: [
+    'What made that possible?',
+    'What does this tell you about yourself?',
+    'How would this have gone a year ago?',
+    'What would you like to carry forward from this?',
+    'Who would be glad to hear this, and what would they say?',
+    'How did it feel in the moment?',
+  ],
+  value: [
+    'What makes this so important to you?',
+    'When did you come close to this during the week?',
+    'What would a day built around this look like?',
+    'How long have you wanted this?',
+    'What stands between you and this at the moment?',
+    'What would be different if you had this?',
+  ],
+  reframe: [
+    'How true does that feel today?',
+    'What would this week look like if you believed it?',
+    'Which part of you agrees, and which part does not?',
+    'Where else in your life might this apply?',
+    'How would you put this in your own words?',
+    'What did you believe before you heard it this way?',
+  ],
+};

@@ -1,0 +1,48 @@
+import { createWordSet } from '../../domain/phraseMatcher.js';
+
+const FIRST_PERSON_WORDS = createWordSet('i im ive id ill me my myself');
+const SECOND_PERSON_WORDS = createWordSet('you youre youve youd youll your yourself');
+const BACKCHANNEL_WORDS = createWordSet('okay ok hmm mhm yeah yes alright');
+const HESITATION_WORDS = createWordSet('um uh er mm');
+/** The vocabulary of wishes, reasons, ability and plans. It clusters where the work happens. */
+const CHANGE_WORDS =
+  createWordSet(`would could should id youd want wanna need able try trying change
+  changes changing different better healthier important goal goals plan step steps help helpful start
+  stop quit cut less ready willing confident concerned concern worried worry realize future hope
+  hopefully priority confidence option idea ways`);
+
+function isDisfluent(words, index) {
+  const getToken = (offset) => words[index + offset]?.token;
+  return (
+    HESITATION_WORDS.has(getToken(0)) ||
+    getToken(0) === getToken(-1) ||
+    (getToken(0) === getToken(-2) && getToken(-1) === getToken(-3)) ||
+    (getToken(-1) === 'you' && getToken(0) === 'know') ||
+    /[-—\]]$/.test(words[index].text) ||
+    words[index].tokens[1] === getToken(0)
+  );
+}
+
+/** Returns `count(startIndex, endIndex)`, which takes constant time and clamps its range. */
+function createRangeCounter(words, isCounted) {
+  const totals = [0];
+  words.forEach((word, index) => totals.push(totals[index] + Number(isCounted(word, index))));
+  return (startIndex, endIndex) =>
+    totals[Math.min(endIndex, words.length)] - totals[Math.max(startIndex, 0)];
+}
+
+/** Returns functions that count each class of word in a range of the transcript's `words`. */
+export function createWordCounters(words) {
+  const createSetCounter = (set) => createRangeCounter(words, ({ token }) => set.has(token));
+  return {
+    wordCount: words.length,
+    countFirstPerson: createSetCounter(FIRST_PERSON_WORDS),
+    countSecondPerson: createRangeCounter(
+      words,
+      ({ token }, index) => SECOND_PERSON_WORDS.has(token) && words[index + 1]?.token !== 'know',
+    ),
+    countBackchannels: createSetCounter(BACKCHANNEL_WORDS),
+    countChangeWords: createSetCounter(CHANGE_WORDS),
+    countDisfluencies: createRangeCounter(words, (word, index) => isDisfluent(words, index)),
+  };
+}
