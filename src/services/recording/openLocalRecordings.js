@@ -9,8 +9,9 @@ const RECORDINGS_DIRECTORY = 'document/Recordings';
  * The recordings whose audio is on this phone, oldest first, and their encrypted chunk files.
  *
  * A row is `{ id, recordedAt, appointmentId, format, chunkCount, durationSec, byteCount,
- * markerOffsetsSec, isFinished, isRecovered, capturePath, cursor }`, where `id` is the session ID.
- * The counts cover finalized chunks only. `capturePath` and `cursor` belong to the splitter.
+ * markerOffsetsSec, isFinished, endReason, capturePath, cursor }`, where `id` is the session ID.
+ * The counts cover finalized chunks only. `endReason` is set from when a recording ends by itself
+ * until the user has seen why. `capturePath` and `cursor` belong to the splitter.
  */
 export async function openLocalRecordings({ uid, localStore, fileSystem }) {
   const userDirectory = `${RECORDINGS_DIRECTORY}/${uid}`;
@@ -38,7 +39,7 @@ export async function openLocalRecordings({ uid, localStore, fileSystem }) {
       byteCount: 0,
       markerOffsetsSec: [],
       isFinished: false,
-      isRecovered: false,
+      endReason: null,
       capturePath: null,
       cursor: null,
     });
@@ -52,17 +53,16 @@ export async function openLocalRecordings({ uid, localStore, fileSystem }) {
     });
   }
 
-  /** Stores the next chunk. A kill between the file and the row only repeats the same write. */
-  async function appendChunk(id, { bytes, endSec, cursor }) {
+  /** Stores the next chunk and `changes`. A kill between the file and the row only repeats the write. */
+  async function appendChunk(id, bytes, changes) {
     const { chunkCount, byteCount } = table.get(id);
     const cipher = await localStore.getCipher();
     const encryptedBytes = await cipher.encrypt(bytes);
     fileSystem.writeBytes(getChunkPath(id, chunkCount), encryptedBytes);
     await update(id, {
+      ...changes,
       chunkCount: chunkCount + 1,
       byteCount: byteCount + encryptedBytes.length,
-      durationSec: endSec,
-      cursor,
     });
   }
 

@@ -1,0 +1,7 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+const TAG = 'recording';
+
+export const keepAwake = {
+  setActive: (isActive) => (isActive ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG)),
+};
