@@ -1,0 +1,97 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { RequestError } from '../../utils/RequestError.js';
+
+const INDEX_NAME = 'transcriptIds';
+
+function getValueName(sessionId) {
+  return `transcripts/${sessionId}`;
+}
+
+/**
+ * The transcripts of ready sessions, each one encrypted value that loads on demand. They are also
+ * fetched in the background, so that reading, search and export work offline.
+ *
+ * `store` holds `cachedIds`, the sessions whose transcript is on this phone.
+ */
+export async function createTranscripts(dependencies) {
+  const { uid, api, database, localStore, records, sync, network, logger } = dependencies;
+  const store = createStore(() => ({ cachedIds: [] }));
+  const runExclusively = pLimit(1);
+  const runPrefetch = pLimit(1);
+  let unsubscribe = null;
+  let isStopped = false;
+  store.setState({ cachedIds: (await localStore.get(INDEX_NAME)) ?? [] });
+
+  /** The index is written first, so a crash leaves no transcript that a deletion would miss. */
+  function saveSegments(sessionId, segments) {
+    return runExclusively(async () => {
+      if (isStopped || records.isDeleted('sessions', sessionId)) return;
+      const cachedIds = [...new Set([...store.getState().cachedIds, sessionId])];
+      await localStore.set(INDEX_NAME, cachedIds);
+      await localStore.set(getValueName(sessionId), segments);
+      store.setState({ cachedIds });
+    });
+  }
+
+  async function fetchSegments(sessionId) {
+    const transcript = await api.runAuthorized(() =>
+      database.getRecord(uid, 'transcripts', sessionId),
+    );
+    if (transcript === null) return null;
+    await saveSegments(sessionId, transcript.segments);
+    return transcript.segments;
+  }
+
+  /** Resolves to `[{ startSec, endSec, text }]`, or null when it is not on this phone. */
+  function getCached(sessionId) {
+    return localStore.get(getValueName(sessionId));
+  }
+
+  /** Like `getCached`, but asks the server for a missing transcript. */
+  async function get(sessionId) {
+    return (await getCached(sessionId)) ?? fetchSegments(sessionId);
+  }
+
+  function remove(sessionId) {
+    return runExclusively(async () => {
+      await localStore.remove(getValueName(sessionId));
+      const cachedIds = store.getState().cachedIds.filter((id) => id !== sessionId);
+      await localStore.set(INDEX_NAME, cachedIds);
+      store.setState({ cachedIds });
+    });
+  }
+
+  async function fetchMissing() {
+    const cachedIds = new Set(store.getState().cachedIds);
+    const missingSessions = (await records.getAll('sessions'))
+      .filter(({ id, status }) => status === 'ready' && !cachedIds.has(id))
+      .sort((a, b) => (a.recordedAt < b.recordedAt ? 1 : -1));
+    for (const { id } of missingSessions) {
+      if (isStopped || !network.isOnline()) return;
+      await fetchSegments(id);
+    }
+  }
+
+  /** A failed request is repeated after the next sync. */
+  function schedulePrefetch() {
+    if (runPrefetch.pendingCount > 0) return;
+    runPrefetch(fetchMissing).catch((error) => {
+      if (!(error instanceof RequestError)) logger.error(error);
+    });
+  }
+
+  function start() {
+    unsubscribe = sync.store.subscribe((state, previousState) => {
+      if (previousState.isSyncing && !state.isSyncing && !state.hasFailed) schedulePrefetch();
+    });
+  }
+
+  function stop() {
+    isStopped = true;
+    unsubscribe?.();
+    return runExclusively(() => {});
+  }
+
+  return { store, get, getCached, remove, schedulePrefetch, start, stop };
+}
