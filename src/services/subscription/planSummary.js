@@ -1,0 +1,38 @@
+import { canStartRecording, getRemainingFreeSec } from 'afterword-functions/domain/allowance';
+import { isEntitled } from 'afterword-functions/domain/subscription';
+
+const RENEWING_STATUSES = ['active', 'gracePeriod', 'billingRetry', 'paused'];
+
+/** Returns the subscription's status at `now`, or null for an account that never had one. */
+function getStatus({ plan, subscription }, now) {
+  if (!subscription) return plan === 'plus' ? 'active' : null;
+  const hasRunOut = subscription.status === 'cancelled' && !isEntitled(subscription, now);
+  return hasRunOut ? 'expired' : subscription.status;
+}
+
+/**
+ * Describes the plan as the phone knows it. Only the server ends a subscription that renews, so a
+ * subscriber who is offline on the renewal day can record. So can one whose payment the server has
+ * yet to confirm: that recording stays on the phone until it has.
+ *
+ * `pendingSec` is audio on this phone that the server has not measured.
+ */
+export function summarizePlan({ profile, pendingSec, hasUnverifiedPurchase, now }) {
+  const { subscription, freeSecondsUsed } = profile;
+  const status = getStatus(profile, now);
+  const isPlus = profile.plan === 'plus' && status !== 'expired';
+  const usage = { plan: isPlus ? 'plus' : 'free', freeSecondsUsed, pendingSec };
+  const isUnverified = hasUnverifiedPurchase && !isPlus;
+  return {
+    isPlus,
+    isUnverified,
+    status,
+    planId: subscription?.planId ?? null,
+    store: subscription?.store ?? null,
+    expiresAt: subscription?.expiresAt ?? profile.planRenewsAt,
+    isRenewing: RENEWING_STATUSES.includes(status),
+    hasPaymentProblem: status === 'gracePeriod' || status === 'billingRetry',
+    remainingFreeMinutes: Math.ceil(getRemainingFreeSec(usage) / 60),
+    canRecord: isUnverified || canStartRecording(usage),
+  };
+}
