@@ -1,26 +1,36 @@
 import { appState } from './appState.js';
+import { backButton } from './backButton.js';
 import { clock } from './clock.js';
 import { crypto } from './crypto.js';
+import { DateTimePicker } from './DateTimePicker.js';
+import { fileSystem } from './fileSystem.js';
 import { hapticsEngine } from './hapticsEngine.js';
 import { keyValueStore } from './keyValueStore.js';
 import { linking } from './linking.js';
 import { locale } from './locale.js';
 import { logger } from './logger.js';
 import { createNetwork } from './network.js';
+import { keepAwake } from './recording/keepAwake.js';
+import { recorder } from './recording/recorder.js';
 import { secretStore } from './secretStore.js';
 
-/** The adapters for the phone's own APIs. test/fakes/createFakeDevice.js has the same keys. */
+/** The adapters for the phone's own APIs. Each has a fake under test/fakes/. */
 export function createDeviceAdapters() {
   return {
     appState,
+    backButton,
     clock,
     crypto,
+    DateTimePicker,
+    fileSystem,
     hapticsEngine,
+    keepAwake,
     keyValueStore,
     linking,
     locale,
     logger,
     network: createNetwork(),
+    recorder,
     secretStore,
   };
 }

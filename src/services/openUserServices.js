@@ -1,4 +1,6 @@
 import { openCoreServices } from './openCoreServices.js';
+import { createRecording } from './recording/createRecording.js';
+import { openLocalRecordings } from './recording/openLocalRecordings.js';
 
 /**
  * The features of a signed-in user, in dependency order. Each factory receives the adapters, the
@@ -7,6 +9,8 @@ import { openCoreServices } from './openCoreServices.js';
  */
 const FEATURE_FACTORIES = {
   // Recording and sessions
+  localRecordings: openLocalRecordings,
+  recording: createRecording,
 
   // Subscription
 

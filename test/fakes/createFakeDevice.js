@@ -1,6 +1,9 @@
+import { createFakeFileSystem } from './fileSystem.js';
+import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
 import { createFakeKeyValueStore, createFakeSecretStore } from './storage.js';
 import {
   createFakeAppState,
+  createFakeBackButton,
   createFakeClock,
   createFakeHapticsEngine,
   createFakeLinking,
@@ -12,16 +15,23 @@ import { webCrypto } from './webCrypto.js';
 
 /** A phone in memory, for tests and the browser preview. It loads in plain Node. */
 export function createFakeDevice() {
+  const clock = createFakeClock();
+  const fileSystem = createFakeFileSystem();
   return {
     appState: createFakeAppState(),
+    backButton: createFakeBackButton(),
     clock: createFakeClock(),
+    clock,
     crypto: webCrypto,
+    fileSystem,
     hapticsEngine: createFakeHapticsEngine(),
+    keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
     linking: createFakeLinking(),
     locale: createFakeLocale(),
     logger: createFakeLogger(),
     network: createFakeNetwork(),
+    recorder: createFakeRecorder({ fileSystem, clock }),
     secretStore: createFakeSecretStore(),
   };
 }

@@ -1,5 +1,6 @@
 import { connectEmulators } from '../../dev/connectEmulators.js';
 import { connectEmulatorAdmin } from '../../dev/emulatorAdmin.js';
+import { readSampleAudio } from '../../dev/sample/readSampleAudio.js';
 import { signInAsTestUser } from '../../dev/testLogins.js';
 import { openServices } from '../../src/services/openServices.js';
 import { createFakeDevice } from '../fakes/createFakeDevice.js';
@@ -17,7 +18,9 @@ export function createTestEmail() {
  * `phone.services` is what `useServices()` returns. `overrides` replaces adapters.
  */
 export async function launchPhone(overrides = {}) {
-  const device = { ...createFakeDevice(), ...overrides };
+  const fakeDevice = createFakeDevice();
+  fakeDevice.recorder.setAudio({ format: 'aac', bytes: readSampleAudio() });
+  const device = { ...fakeDevice, ...overrides };
   const adapters = { ...connectEmulators(device), ...device };
   const phone = {
     adapters,
