@@ -1,6 +1,7 @@
 import { appState } from './appState.js';
 import { backButton } from './backButton.js';
 import { clock } from './clock.js';
+import { createBilling } from './createBilling.js';
 import { crypto } from './crypto.js';
 import { DateTimePicker } from './DateTimePicker.js';
 import { fileSystem } from './fileSystem.js';
@@ -19,6 +20,7 @@ export function createDeviceAdapters() {
   return {
     appState,
     backButton,
+    billing: createBilling(),
     clock,
     crypto,
     DateTimePicker,

@@ -1,5 +1,6 @@
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
+import { createFakeBilling } from './createFakeBilling.js';
 import { createFakeKeyValueStore, createFakeSecretStore } from './storage.js';
 import {
   createFakeAppState,
@@ -20,6 +21,7 @@ export function createFakeDevice() {
   return {
     appState: createFakeAppState(),
     backButton: createFakeBackButton(),
+    billing: createFakeBilling(),
     clock: createFakeClock(),
     clock,
     crypto: webCrypto,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { timeZoneSchema } from '../../domain/fieldSchemas.js';
 import { addSyncFields, getUserRef, toRecord } from '../firestore/userRecords.js';
@@ -10,6 +11,8 @@ function buildNewProfile({ email, timeZone, now }) {
     createdAt: now.toISOString(),
     plan: 'free',
     planRenewsAt: null,
+    subscription: null,
+    billingAccountToken: randomUUID(),
     freeSecondsUsed: 0,
     haptics: true,
     nudgeTimes: [],
