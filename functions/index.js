@@ -1,7 +1,46 @@
 // The production entry: every handler with its real adapters.
+import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 import { connectAdmin } from './src/firestore/connectAdmin.js';
 import { createProfileFunctions } from './src/profile/createProfileFunctions.js';
+import { createAppStoreClient } from './src/subscriptions/createAppStoreClient.js';
+import { createPlans } from './src/subscriptions/createPlans.js';
+import { createPlayStoreClient } from './src/subscriptions/createPlayStoreClient.js';
+import { createSubscriptionFunctions } from './src/subscriptions/createSubscriptionFunctions.js';
+import { getPlayAccessToken } from './src/subscriptions/playAccessToken.js';
 
 const admin = connectAdmin();
 
 export const { createProfile } = createProfileFunctions(admin);
+
+const appStoreBundleId = defineString('APP_STORE_BUNDLE_ID');
+const appStoreIssuerId = defineString('APP_STORE_ISSUER_ID');
+const appStoreKeyId = defineString('APP_STORE_KEY_ID');
+const appStorePrivateKey = defineSecret('APP_STORE_PRIVATE_KEY');
+const playPackageName = defineString('PLAY_PACKAGE_NAME');
+const allowSandboxPurchases = defineBoolean('ALLOW_SANDBOX_PURCHASES', { default: false });
+
+const planSecrets = [appStorePrivateKey];
+const plans = createPlans({
+  ...admin,
+  stores: {
+    appStore: createAppStoreClient({
+      getSettings: () => ({
+        bundleId: appStoreBundleId.value(),
+        issuerId: appStoreIssuerId.value(),
+        keyId: appStoreKeyId.value(),
+        privateKey: appStorePrivateKey.value(),
+        isSandboxAllowed: allowSandboxPurchases.value(),
+      }),
+    }),
+    playStore: createPlayStoreClient({
+      getSettings: () => ({
+        packageName: playPackageName.value(),
+        isSandboxAllowed: allowSandboxPurchases.value(),
+      }),
+      getAccessToken: getPlayAccessToken,
+    }),
+  },
+});
+
+export const { verifyPurchase, refreshPlan, receiveAppStoreNotification, receivePlayNotification } =
+  createSubscriptionFunctions({ ...admin, plans, secrets: planSecrets });
