@@ -17,12 +17,20 @@ function decodeSample(byte) {
   return bits & 0x80 ? -magnitude : magnitude;
 }
 
+let encodingTable = null;
+
+/** Returns the μ-law byte of every 16-bit pattern. The phone encodes 16,000 samples a second. */
+function getEncodingTable() {
+  encodingTable ??= new Uint8Array(0x10000).map((_, bits) => encodeSample((bits << 16) >> 16));
+  return encodingTable;
+}
+
 /** Converts little-endian 16-bit PCM bytes to μ-law bytes. An odd trailing byte is ignored. */
 export function encodeMulaw(pcmBytes) {
-  const view = new DataView(pcmBytes.buffer, pcmBytes.byteOffset, pcmBytes.length);
+  const table = getEncodingTable();
   const mulawBytes = new Uint8Array(pcmBytes.length >> 1);
   for (let index = 0; index < mulawBytes.length; index += 1) {
-    mulawBytes[index] = encodeSample(view.getInt16(index * 2, true));
+    mulawBytes[index] = table[pcmBytes[index * 2] | (pcmBytes[index * 2 + 1] << 8)];
   }
   return mulawBytes;
 }

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { openTable } from '../storage/openTable.js';
 
-/** plugins/withBackupExclusion.js keeps this directory out of cloud backups. */
+/** plugins/withBackupExclusion.cjs keeps this directory out of cloud backups. */
 const RECORDINGS_DIRECTORY = 'document/Recordings';
 
 /**
