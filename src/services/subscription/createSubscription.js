@@ -94,15 +94,24 @@ export async function createSubscription(dependencies) {
     }
   }
 
-  /** Asks the server to check the store now, as after the user changed the subscription there. */
+  /** Asks the server to check the store now. A failure leaves the plan as it was. */
   async function refreshPlan() {
-    await callPlanFunction('refreshPlan');
+    if (!network.isOnline() || !getProfile()?.subscription) return;
+    await callPlanFunction('refreshPlan').catch(scheduleRetry);
+  }
+
+  /**
+   * Refreshes the plan now and on each return to the app, since the user may come back from the
+   * store before its notification reaches the server. Returns a function that stops it.
+   */
+  function watchPlan() {
+    refreshPlan();
+    return appState.subscribe((state) => state === 'active' && refreshPlan());
   }
 
   async function refreshLapsedPlan() {
     const { plan, subscription } = getProfile();
-    if (!subscription) return;
-    const hasLapsed = plan === 'plus' && subscription.expiresAt <= clock.now().toISOString();
+    const hasLapsed = plan === 'plus' && subscription?.expiresAt <= clock.now().toISOString();
     if (hasLapsed || getPlan().hasPaymentProblem) await refreshPlan();
   }
 
@@ -110,10 +119,7 @@ export async function createSubscription(dependencies) {
   async function checkPlan() {
     if (isStopped || !network.isOnline() || getProfile() === null) return;
     clearTimeout(retryTimer);
-    await Promise.all([
-      submitStorePurchase().catch(logger.error),
-      refreshLapsedPlan().catch(scheduleRetry),
-    ]);
+    await Promise.all([submitStorePurchase().catch(logger.error), refreshLapsedPlan()]);
   }
 
   /** Opens the page on which the store lets the user cancel, change or pay. */
@@ -142,6 +148,7 @@ export async function createSubscription(dependencies) {
     verifyPurchase,
     verifyNewPurchase,
     refreshPlan,
+    watchPlan,
     openStoreSettings,
     start,
     stop,

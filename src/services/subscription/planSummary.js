@@ -2,6 +2,7 @@ import { canStartRecording, getRemainingFreeSec } from 'afterword-functions/doma
 import { isEntitled } from 'afterword-functions/domain/subscription';
 
 const RENEWING_STATUSES = ['active', 'gracePeriod', 'billingRetry', 'paused'];
+const UNLOADED_PROFILE = { plan: 'free', planRenewsAt: null, freeSecondsUsed: 0 };
 
 /** Returns the subscription's status at `now`, or null for an account that never had one. */
 function getStatus({ plan, subscription }, now) {
@@ -17,7 +18,8 @@ function getStatus({ plan, subscription }, now) {
  *
  * `pendingSec` is audio on this phone that the server has not measured.
  */
-export function summarizePlan({ profile, pendingSec, hasUnverifiedPurchase, now }) {
+export function summarizePlan({ profile: loadedProfile, pendingSec, hasUnverifiedPurchase, now }) {
+  const profile = loadedProfile ?? UNLOADED_PROFILE;
   const { subscription, freeSecondsUsed } = profile;
   const status = getStatus(profile, now);
   const isPlus = profile.plan === 'plus' && status !== 'expired';

@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices.js';
+import { isCheckoutBusy } from '../../services/subscription/createCheckout.js';
+import { SPACING } from '../../theme/metrics.js';
+import { Button, Text } from '../ui/index.js';
+import { CheckoutNotice } from './CheckoutNotice.js';
+import { useStoreName } from './useStoreName.js';
+
+function MainButton({ offersStatus, status, offer }) {
+  const { t } = useTranslation();
+  const { checkout } = useServices();
+  const store = useStoreName();
+  if (isCheckoutBusy(status)) {
+    return <Button isLoading label={t(`subscription.paywall.busy.${status}`, { store })} />;
+  }
+  if (offersStatus === 'loading') {
+    return <Button isDisabled label={t('subscription.paywall.busy.loading')} />;
+  }
+  if (offersStatus !== 'ready') {
+    return <Button label={t('common.retry')} onPress={checkout.loadOffers} />;
+  }
+  return (
+    <Button
+      label={t(`subscription.paywall.subscribe.${offer.id}`, { price: offer.displayPrice })}
+      onPress={() => checkout.purchase(offer.id)}
+    />
+  );
+}
+
+/** The last result, the main action, the renewal terms and the legal links. */
+export function PaywallFooter({ offersStatus, status, offer }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const store = useStoreName();
+  return (
+    <>
+      <CheckoutNotice status={status} />
+      <MainButton offersStatus={offersStatus} status={status} offer={offer} />
+      <View>
+        {offersStatus === 'ready' && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('subscription.paywall.renewalTerms', { store })}
+          </Text>
+        )}
+        <View style={styles.links}>
+          {['terms', 'privacy'].map((page) => (
+            <Button
+              key={page}
+              role="link"
+              variant="text"
+              label={t(`subscription.paywall.${page}`)}
+              onPress={() => router.push(`/legal/${page}`)}
+            />
+          ))}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    marginBottom: -SPACING.sm,
+  },
+});

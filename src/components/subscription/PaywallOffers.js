@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePlan } from '../../hooks/usePlan.js';
+import { useServices } from '../../hooks/useServices.js';
+import { isCheckoutBusy } from '../../services/subscription/createCheckout.js';
+import { SPACING } from '../../theme/metrics.js';
+import { Button, Screen, ScreenHeader, Text } from '../ui/index.js';
+import { OfferList } from './OfferList.js';
+import { PaymentProblemNotice } from './PaymentProblemNotice.js';
+import { PaywallFooter } from './PaywallFooter.js';
+import { PlusHero } from './PlusHero.js';
+
+/** The paywall before a purchase. Its props are the checkout's state. */
+export function PaywallOffers({ offersStatus, offers, status }) {
+  const { t } = useTranslation();
+  const { checkout, haptics } = useServices();
+  const { canRecord } = usePlan();
+  const [selectedId, setSelectedId] = useState(null);
+  const offer = offers.find(({ id }) => id === selectedId) ?? offers[0];
+  const isBusy = isCheckoutBusy(status);
+
+  function selectOffer(id) {
+    haptics.play('selection');
+    setSelectedId(id);
+  }
+
+  const restoreButton = (
+    <Button
+      variant="text"
+      label={t('subscription.paywall.restore')}
+      isDisabled={isBusy}
+      onPress={checkout.restore}
+    />
+  );
+  return (
+    <Screen
+      header={<ScreenHeader exit="close" trailing={restoreButton} />}
+      footer={<PaywallFooter offersStatus={offersStatus} status={status} offer={offer} />}
+    >
+      <PaymentProblemNotice />
+      <PlusHero label={t('subscription.plusName')} title={t('subscription.paywall.title')} />
+      <OfferList
+        offersStatus={offersStatus}
+        offers={offers}
+        selectedId={offer?.id}
+        isDisabled={isBusy}
+        onSelect={selectOffer}
+      />
+      <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
+        {t(`subscription.allowance.${canRecord ? 'description' : 'spent'}`)}{' '}
+        {t('subscription.staysYours')}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginTop: SPACING.xs, marginHorizontal: SPACING.md },
+});
