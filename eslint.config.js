@@ -66,6 +66,11 @@ export default defineConfig([
     rules: { 'no-restricted-globals': ['error', '__DEV__'] },
   },
   {
+    // These files hold functions that Playwright runs inside the preview.
+    files: ['dev/screenshots/**', 'dev/benchmarks/**', 'test/browser/**'],
+    languageOptions: { globals: { afterword: 'readonly' } },
+  },
+  {
     files: ['test/**'],
     ...jestPlugin.configs['flat/recommended'],
     rules: {

@@ -19,6 +19,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'd3-hierarchy',
   'p-limit',
+  'p-timeout',
   'standard-navigation',
   'yocto-queue',
 ];
@@ -27,7 +28,8 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: NATIVE_TEST_DIRECTORIES,
+    roots: ['<rootDir>/test'],
+    testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
     setupFiles: ['<rootDir>/test/support/setUpNativeModules.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

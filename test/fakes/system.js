@@ -35,6 +35,17 @@ export function createFakeAppState() {
   };
 }
 
+export function createFakeBackButton() {
+  const handlers = new Set();
+  return {
+    intercept(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+    press: () => [...handlers].at(-1)(),
+  };
+}
+
 export function createFakeLocale() {
   const locale = {
     timeZone: 'America/New_York',

@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { useStore } from 'zustand';
+import { FeedbackProvider } from '../src/components/shell/FeedbackProvider.js';
+import { useStackOptions } from '../src/components/shell/useStackOptions.js';
+import { useProfile } from '../src/hooks/useProfile.js';
+import { useServices } from '../src/hooks/useServices.js';
+
+export { ErrorScreen as ErrorBoundary } from '../src/components/shell/ErrorScreen.js';
+
+export default function RootLayout() {
+  const { account, user } = useServices();
+  const isSignInRequired = useStore(account.store, (state) => state.isSignInRequired);
+  const isSignedIn = user !== undefined;
+  // A profile that is missing from the cache is being fetched again, so it is not a new user.
+  const needsOnboarding = useProfile()?.onboardedAt === null;
+  return (
+    <FeedbackProvider>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Protected guard={isSignedIn && !needsOnboarding}>
+          <Stack.Screen name="(journal)" />
+        </Stack.Protected>
+        <Stack.Protected guard={needsOnboarding}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn || isSignInRequired}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </FeedbackProvider>
+  );
+}

@@ -1,0 +1,75 @@
+const { join } = require('node:path');
+
+const LIGHT_BACKGROUND = '#E1F1FF';
+const DARK_BACKGROUND = '#0B1722';
+
+/** Android permissions that libraries declare and the app does not use. */
+const BLOCKED_PERMISSIONS = [
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+/** Both project roots share this file, so paths into the repository are absolute. */
+function resolvePath(relativePath) {
+  return join(__dirname, '..', relativePath);
+}
+
+function createPlugins() {
+  return [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    'expo-localization',
+    'expo-apple-authentication',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolvePath('assets/splash-icon.png'),
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    resolvePath('plugins/withAsyncStorageSize.cjs'),
+  ];
+}
+
+/** The Expo configuration of the production app and of the dev entry. */
+function createAppConfig({ name, identifier, extra }) {
+  return {
+    name,
+    slug: 'afterword',
+    // Google's sign-in redirects to the scheme that equals the app's identifier.
+    scheme: ['afterword', identifier],
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolvePath('assets/icon.png'),
+    ios: {
+      bundleIdentifier: identifier,
+      usesAppleSignIn: true,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: identifier,
+      allowBackup: false,
+      blockedPermissions: BLOCKED_PERMISSIONS,
+      adaptiveIcon: {
+        foregroundImage: resolvePath('assets/adaptive-icon.png'),
+        backgroundImage: resolvePath('assets/adaptive-icon-background.png'),
+        monochromeImage: resolvePath('assets/monochrome-icon.png'),
+      },
+    },
+    plugins: createPlugins(),
+    extra,
+  };
+}
+
+module.exports = { createAppConfig };

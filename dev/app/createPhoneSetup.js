@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { createDeviceAdapters } from '../../src/platform/createDeviceAdapters.js';
+import { createAuthPersistence } from '../../src/platform/firebase/createAuthPersistence.js';
+import { createFakeClock, createFakeNetwork } from '../../test/fakes/system.js';
+import { connectEmulators } from '../connectEmulators.js';
+import { connectEmulatorAdmin } from '../emulatorAdmin.js';
+
+/** A development build: the real device, with a clock and a connection that the menu can change. */
+export function createPhoneSetup() {
+  const [host] = Constants.expoConfig.hostUri.split(':');
+  const device = createDeviceAdapters();
+  const network = createFakeNetwork();
+  device.network.subscribe(network.setOnline);
+  const persistence = createAuthPersistence(device);
+  return {
+    adapters: {
+      ...device,
+      ...connectEmulators({ network, host, persistence }),
+      clock: createFakeClock(),
+      network,
+    },
+    admin: connectEmulatorAdmin(host),
+  };
+}

@@ -1,0 +1,15 @@
+import { logger } from '../../src/platform/logger.js';
+import { createFakeDevice } from '../../test/fakes/createFakeDevice.js';
+import { FakeDateTimePicker } from '../../test/fakes/FakeDateTimePicker.js';
+import { connectEmulators } from '../connectEmulators.js';
+import { connectEmulatorAdmin } from '../emulatorAdmin.js';
+
+/** The browser preview: a fake phone in memory, so each page load is a new phone. */
+export function createPreviewSetup() {
+  const host = window.location.hostname;
+  const device = { ...createFakeDevice(), DateTimePicker: FakeDateTimePicker, logger };
+  return {
+    adapters: { ...device, ...connectEmulators({ network: device.network, host }) },
+    admin: connectEmulatorAdmin(host),
+  };
+}

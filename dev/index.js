@@ -1,0 +1,28 @@
+import '../src/platform/intlPolyfills.js';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { AppRoot } from '../src/components/shell/AppRoot.js';
+import { openServices } from '../src/services/openServices.js';
+import { exposeDevTools } from './app/devTools.js';
+import { DevMenu } from './menu/DevMenu.js';
+
+// The phone's adapters load native modules, so the browser must never evaluate them.
+const { adapters, admin } =
+  Platform.OS === 'web'
+    ? require('./app/createPreviewSetup.js').createPreviewSetup()
+    : require('./app/createPhoneSetup.js').createPhoneSetup();
+const routes = require.context('../app');
+
+async function getServices() {
+  const services = await openServices(adapters);
+  exposeDevTools({ services, admin });
+  return services;
+}
+
+registerRootComponent(function DevApp() {
+  return (
+    <AppRoot getServices={getServices} routes={routes}>
+      <DevMenu admin={admin} />
+    </AppRoot>
+  );
+});

@@ -1,0 +1,7 @@
+import { DEVICE_CONTROLS, TEST_LOGIN_CONTROLS } from './coreControls.js';
+
+/** Each control is `{ label, run({ services, admin }) }`. */
+export const CONTROL_GROUPS = [
+  { title: 'Test logins', controls: TEST_LOGIN_CONTROLS },
+  { title: 'Device', controls: DEVICE_CONTROLS },
+];

@@ -1,0 +1,39 @@
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { requireContext } from 'expo-router/internal/testing';
+import { AppRoot } from '../../src/components/shell/AppRoot.js';
+import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker.js';
+import { stopPhones } from './phones.js';
+
+configure({ asyncUtilTimeout: 45_000 });
+
+// Screens follow real requests to the emulators, which end outside any act() scope.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+afterEach(stopPhones);
+
+const routes = requireContext('./app');
+
+export async function navigate(url) {
+  await act(async () => router.push(url));
+}
+
+/** Renders the real routes on a phone from test/support/phones.js, and opens `url`. */
+export async function renderApp(phone, url) {
+  const getServices = async () => ({ ...phone.appServices, DateTimePicker: FakeDateTimePicker });
+  render(<AppRoot getServices={getServices} routes={routes} />);
+  await screen.findAllByRole('button');
+  if (url) await navigate(url);
+}
+
+/** Presses the control with this accessible `name` once it is on screen and enabled. */
+export async function press(name, role = 'button') {
+  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}

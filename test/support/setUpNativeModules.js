@@ -1,0 +1,26 @@
+// Each library's own stand-in for its native half. Device adapters are passed in, never mocked.
+import 'react-native-gesture-handler/jestSetup.js';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: jest.fn(() => false),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+// Nothing is laid out in Jest, so FlashList is told that the screen is a tall phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const screenLayout = { x: 0, y: 0, width: 390, height: 2_000 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => screenLayout,
+    measureFirstChildLayout: () => ({ ...screenLayout, height: 0 }),
+    measureItemLayout: () => ({ ...screenLayout, height: 100 }),
+  };
+});
