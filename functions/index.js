@@ -1,12 +1,16 @@
 // The production entry: every handler with its real adapters.
 import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 import { connectAdmin } from './src/firestore/connectAdmin.js';
+import { createProcessingFunctions } from './src/processing/createProcessingFunctions.js';
+import { extractiveAnalyzer } from './src/processing/extractiveAnalyzer.js';
 import { createProfileFunctions } from './src/profile/createProfileFunctions.js';
 import { createAppStoreClient } from './src/subscriptions/createAppStoreClient.js';
 import { createPlans } from './src/subscriptions/createPlans.js';
 import { createPlayStoreClient } from './src/subscriptions/createPlayStoreClient.js';
 import { createSubscriptionFunctions } from './src/subscriptions/createSubscriptionFunctions.js';
 import { getPlayAccessToken } from './src/subscriptions/playAccessToken.js';
+import { createMoonshineTranscriber } from './src/transcription/createMoonshineTranscriber.js';
+import { loadRecognizer } from './src/transcription/moonshineModel.js';
 
 const admin = connectAdmin();
 
@@ -44,3 +48,20 @@ const plans = createPlans({
 
 export const { verifyPurchase, refreshPlan, receiveAppStoreNotification, receivePlayNotification } =
   createSubscriptionFunctions({ ...admin, plans, secrets: planSecrets });
+
+export const {
+  createSession,
+  uploadChunk,
+  transcribeChunk,
+  finishSession,
+  analyzeSession,
+  retrySession,
+  deleteSession,
+  resumeStalledSessions,
+} = createProcessingFunctions({
+  ...admin,
+  getCurrentPlan: plans.getCurrentPlan,
+  planSecrets,
+  transcriber: createMoonshineTranscriber({ loadRecognizer }),
+  analyzer: extractiveAnalyzer,
+});
