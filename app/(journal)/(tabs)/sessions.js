@@ -1,8 +1,80 @@
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SessionRow } from '../../../src/components/sessions/SessionRow.js';
+import { useSessionRefresh } from '../../../src/components/sessions/useSessionRefresh.js';
 import { TabHeader } from '../../../src/components/shell/TabHeader.js';
-import { Screen } from '../../../src/components/ui/index.js';
+import {
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Screen,
+  SectionHeader,
+  SkeletonCard,
+} from '../../../src/components/ui/index.js';
+import { useTimeZone } from '../../../src/hooks/useProfile.js';
+import { useRecords } from '../../../src/hooks/useRecords.js';
+import { useSessionTopics } from '../../../src/hooks/useSessionTopics.js';
+import { groupSessionsByMonth } from '../../../src/services/sessions/sessionLists.js';
+import { formatLocalDate } from '../../../src/utils/formatting.js';
 
-export default function TabScreen() {
+export default function SessionsRoute() {
   const { t } = useTranslation();
-  return <Screen isTab header={<TabHeader title={t('common.tabs.sessions')} />} />;
+  const router = useRouter();
+  const sessions = useRecords('sessions');
+  const timeZone = useTimeZone();
+  const getTopics = useSessionTopics();
+  const refresh = useSessionRefresh();
+  const items = useMemo(() => groupSessionsByMonth(sessions ?? [], timeZone), [sessions, timeZone]);
+
+  const searchButton = (
+    <IconButton
+      icon="search"
+      label={t('sessions.list.search')}
+      onPress={() => router.push('/search')}
+    />
+  );
+  const header = <TabHeader title={t('common.tabs.sessions')} trailing={searchButton} />;
+
+  if (sessions === undefined) {
+    return (
+      <Screen isTab header={header}>
+        <SkeletonCard />
+        <SkeletonCard />
+        <SkeletonCard />
+      </Screen>
+    );
+  }
+  if (sessions.length === 0) {
+    return (
+      <Screen isTab header={header} refresh={refresh}>
+        <EmptyState
+          icon="mic"
+          title={t('sessions.list.emptyTitle')}
+          message={t('sessions.list.emptyMessage')}
+          action={{
+            label: t('sessions.list.record'),
+            icon: 'mic',
+            onPress: () => router.push('/record'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      isTab
+      header={header}
+      refresh={refresh}
+      data={items}
+      getItemType={(item) => (item.session ? 'session' : 'month')}
+      renderItem={({ item }) =>
+        item.session ? (
+          <SessionRow session={item.session} topics={getTopics(item.id)} />
+        ) : (
+          <SectionHeader title={formatLocalDate(item.monthStartDate, 'MMMM yyyy')} />
+        )
+      }
+    />
+  );
 }

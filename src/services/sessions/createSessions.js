@@ -1,3 +1,4 @@
+import { MAX_SESSION_SEC, MAX_SHORT_TEXT_LENGTH } from 'afterword-functions/domain/limits';
 import { createSessionCleanup } from './createSessionCleanup.js';
 
 /** Sorts a moment that the user made after those of the analysis. */
@@ -5,7 +6,7 @@ const USER_MOMENT_RANK = 10_000;
 
 /** What the user does to a recorded session, beyond editing a field. All of it works offline. */
 export function createSessions(dependencies) {
-  const { records, localRecordings, uploads, playback } = dependencies;
+  const { records, localRecordings, playback } = dependencies;
   const cleanup = createSessionCleanup(dependencies);
 
   /** Deletes a session and all that derives from it. The server's copy follows through the outbox. */
@@ -22,15 +23,15 @@ export function createSessions(dependencies) {
     }
     if (playback.store.getState().sessionId === sessionId) playback.close();
     await localRecordings.remove(sessionId);
-    await uploads.removeState(sessionId);
   }
 
-  function createKeyMoment(session, { startSec, quote, note }) {
+  /** Makes a key moment of one transcript segment. */
+  function createKeyMoment(session, { startSec, text }) {
     return records.create('keyMoments', {
       sessionId: session.id,
-      startSec,
-      quote,
-      note,
+      startSec: Math.min(startSec, MAX_SESSION_SEC),
+      quote: Array.from(text).slice(0, MAX_SHORT_TEXT_LENGTH).join(''),
+      note: '',
       source: 'transcript',
       rank: USER_MOMENT_RANK,
       createdAt: session.recordedAt,

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../../utils/RequestError.js';
+import { sortNewestFirst } from './sessionLists.js';
 
 const INDEX_NAME = 'transcriptIds';
 
@@ -64,10 +65,10 @@ export async function createTranscripts(dependencies) {
 
   async function fetchMissing() {
     const cachedIds = new Set(store.getState().cachedIds);
-    const missingSessions = (await records.getAll('sessions'))
-      .filter(({ id, status }) => status === 'ready' && !cachedIds.has(id))
-      .sort((a, b) => (a.recordedAt < b.recordedAt ? 1 : -1));
-    for (const { id } of missingSessions) {
+    const missingSessions = (await records.getAll('sessions')).filter(
+      ({ id, status }) => status === 'ready' && !cachedIds.has(id),
+    );
+    for (const { id } of sortNewestFirst(missingSessions)) {
       if (isStopped || !network.isOnline()) return;
       await fetchSegments(id);
     }

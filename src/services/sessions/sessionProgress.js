@@ -41,7 +41,8 @@ export function getSessionProgress(inputs) {
     ...counts,
     status,
     durationSec: recording?.durationSec ?? session.durationSec,
-    isOnThisPhone: recording !== null,
+    hasAudio: recording !== null,
+    isAudioDeleted: recording === null && upload.isComplete,
     failedChunkIndex,
     canSkipChunk: upload.retriedIndexes.includes(failedChunkIndex),
   };

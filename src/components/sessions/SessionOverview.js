@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSessionTopics } from '../../hooks/useSessionTopics.js';
+import { SPACING } from '../../theme/metrics.js';
+import { Banner, Chip, SegmentedControl } from '../ui/index.js';
+import { AudioNotice } from './AudioNotice.js';
+
+const VIEWS = ['highlights', 'transcript'];
+
+/** What both views of a ready session start with: topics, notices and the switch between them. */
+export function SessionOverview({ session, progress, view, onChangeView }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const topics = useSessionTopics()(session.id);
+  return (
+    <>
+      {topics.length > 0 && (
+        <View style={styles.topics}>
+          {topics.map(({ mention, topic }) => (
+            <Chip
+              key={mention.id}
+              label={topic.name}
+              pastelColor={topic.color}
+              onPress={() => router.push(`/topics/${topic.id}`)}
+            />
+          ))}
+        </View>
+      )}
+      {!session.canResurface && (
+        <Banner tone="info" icon="eye-off-outline" message={t('sessions.resurfacingNotice')} />
+      )}
+      <AudioNotice progress={progress} />
+      <SegmentedControl
+        options={VIEWS.map((value) => ({ value, label: t(`sessions.views.${value}`) }))}
+        value={view}
+        onChange={onChangeView}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Each chip's 44 pt target already spaces the rows.
+  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -6 },
+});

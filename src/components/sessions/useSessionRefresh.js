@@ -1,0 +1,15 @@
+import { useRefresh } from '../../hooks/useRefresh.js';
+import { useServices } from '../../hooks/useServices.js';
+
+/** Like `useRefresh`, and also ends the upload queue's backoff. */
+export function useSessionRefresh() {
+  const { uploads } = useServices();
+  const { onRefresh, isRefreshing } = useRefresh();
+  return {
+    isRefreshing,
+    onRefresh() {
+      uploads.resume();
+      return onRefresh();
+    },
+  };
+}

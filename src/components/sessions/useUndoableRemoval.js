@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction.js';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useServices } from '../../hooks/useServices.js';
+import { pickOwnerFields } from '../../services/records/ownerFields.js';
+
+/** Returns `removeRecord(id, message)`, which shows `message` with an Undo action. */
+export function useUndoableRemoval(collection) {
+  const { t } = useTranslation();
+  const { records } = useServices();
+  const { showToast } = useFeedback();
+  const [restoreRecord] = useAction((record) =>
+    records.create(collection, pickOwnerFields(collection, record)),
+  );
+  return async (id, message) => {
+    const record = await records.remove(collection, id);
+    showToast({
+      message,
+      action: { label: t('common.undo'), onPress: () => restoreRecord(record) },
+    });
+  };
+}

@@ -1,0 +1,37 @@
+import { getInstant, getLocalDate } from 'afterword-functions/domain/localDates';
+
+export function sortNewestFirst(sessions) {
+  return [...sessions].sort((a, b) => (a.recordedAt < b.recordedAt ? 1 : -1));
+}
+
+/**
+ * Returns list items, newest first: `{ id, monthStartDate }` before each month's `{ id, session }`.
+ * The time zone is applied once a month, since conversions are slow on the phone.
+ */
+export function groupSessionsByMonth(sessions, timeZone) {
+  const items = [];
+  let monthStartAt = null;
+  for (const session of sortNewestFirst(sessions)) {
+    if (monthStartAt === null || session.recordedAt < monthStartAt) {
+      const monthStartDate = `${getLocalDate(session.recordedAt, timeZone).slice(0, 7)}-01`;
+      monthStartAt = getInstant({ localDate: monthStartDate, timeZone }).toISOString();
+      items.push({ id: monthStartDate, monthStartDate });
+    }
+    items.push({ id: session.id, session });
+  }
+  return items;
+}
+
+/** Returns a map from session ID to its `[{ mention, topic }]`, ordered by topic name. */
+export function groupTopicsBySession(mentions, topics) {
+  const topicsById = new Map(topics.map((topic) => [topic.id, topic]));
+  const topicsBySessionId = new Map();
+  for (const mention of mentions) {
+    if (mention.sourceType !== 'session' || !topicsById.has(mention.topicId)) continue;
+    const entries = topicsBySessionId.get(mention.sourceId) ?? [];
+    entries.push({ mention, topic: topicsById.get(mention.topicId) });
+    entries.sort((a, b) => (a.topic.name < b.topic.name ? -1 : 1));
+    topicsBySessionId.set(mention.sourceId, entries);
+  }
+  return topicsBySessionId;
+}
