@@ -47,3 +47,8 @@ export function countDaysBetween(startDate, endDate) {
 export function getWeekday(localDate) {
   return new Date(localDate).getUTCDay();
 }
+
+/** Returns the first date on or after `localDate` that falls on `weekday`. */
+export function getNextWeekdayDate(localDate, weekday) {
+  return addLocalDays(localDate, (weekday - getWeekday(localDate) + 7) % 7);
+}
