@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionRow } from '../../../src/components/sessions/SessionRow.js';
-import { useSessionRefresh } from '../../../src/components/sessions/useSessionRefresh.js';
+import { useSessionRefresh } from '../../../src/hooks/sessions/useSessionRefresh.js';
 import { TabHeader } from '../../../src/components/shell/TabHeader.js';
 import {
   EmptyState,
@@ -14,7 +14,7 @@ import {
 } from '../../../src/components/ui/index.js';
 import { useTimeZone } from '../../../src/hooks/useProfile.js';
 import { useRecords } from '../../../src/hooks/useRecords.js';
-import { useSessionTopics } from '../../../src/hooks/useSessionTopics.js';
+import { useSessionTopics } from '../../../src/hooks/sessions/useSessionTopics.js';
 import { groupSessionsByMonth } from '../../../src/services/sessions/sessionLists.js';
 import { formatLocalDate } from '../../../src/utils/formatting.js';
 

@@ -8,7 +8,7 @@ import { SPACING } from '../../theme/metrics.js';
 import { formatOffset } from '../../utils/formatting.js';
 import { Card, Icon, IconButton, Text } from '../ui/index.js';
 import { OffsetChip } from './OffsetChip.js';
-import { useUndoableRemoval } from './useUndoableRemoval.js';
+import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 
 /** A longer note gets its own line. */
 const MAX_INLINE_NOTE_LENGTH = 28;

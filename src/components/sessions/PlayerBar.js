@@ -9,7 +9,7 @@ import { formatOffset } from '../../utils/formatting.js';
 import { IconButton, Text } from '../ui/index.js';
 import { useBottomPadding } from '../ui/ScreenFrame.js';
 import { PlayerControls, SKIP_SEC } from './PlayerControls.js';
-import { usePlayback } from './usePlayback.js';
+import { usePlayback } from '../../hooks/sessions/usePlayback.js';
 import { Waveform } from './Waveform.js';
 
 const CAPTION_TYPE = { maxScale: 1.3 };

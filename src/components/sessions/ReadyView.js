@@ -5,7 +5,7 @@ import { Highlights } from './Highlights.js';
 import { SessionOverview } from './SessionOverview.js';
 import { SessionScreen } from './SessionScreen.js';
 import { TranscriptView } from './TranscriptView.js';
-import { useTranscript } from './useTranscript.js';
+import { useTranscript } from '../../hooks/sessions/useTranscript.js';
 
 /** `view` is `highlights` or `transcript`. */
 export function ReadyView({ session, progress, view, onChangeView }) {

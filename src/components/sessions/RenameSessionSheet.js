@@ -2,7 +2,7 @@ import { countCharacters, MAX_LABEL_LENGTH } from 'afterword-functions/domain/li
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices.js';
-import { useSessionTitles } from '../../hooks/useSessionTitles.js';
+import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
 import { TextField } from '../ui/index.js';
 import { EditSheet } from './EditSheet.js';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSessionTitles } from '../../hooks/useSessionTitles.js';
-import { useSessionTopics } from '../../hooks/useSessionTopics.js';
+import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
+import { useSessionTopics } from '../../hooks/sessions/useSessionTopics.js';
 import { IconButton } from '../ui/index.js';
-import { useSessionDeletion } from './useSessionDeletion.js';
-import { useUndoableRemoval } from './useUndoableRemoval.js';
+import { useSessionDeletion } from '../../hooks/sessions/useSessionDeletion.js';
+import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 
 export function SessionMenuButton({ session }) {
   const { t } = useTranslation();

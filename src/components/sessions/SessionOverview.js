@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSessionTopics } from '../../hooks/useSessionTopics.js';
+import { useSessionTopics } from '../../hooks/sessions/useSessionTopics.js';
 import { SPACING } from '../../theme/metrics.js';
 import { Banner, Chip, SegmentedControl } from '../ui/index.js';
 import { AudioNotice } from './AudioNotice.js';

@@ -2,7 +2,7 @@ import { ListScreen, ScreenHeader } from '../ui/index.js';
 import { PlayerBar } from './PlayerBar.js';
 import { SessionHeading } from './SessionHeading.js';
 import { SessionMenuButton } from './SessionMenuButton.js';
-import { useSessionRefresh } from './useSessionRefresh.js';
+import { useSessionRefresh } from '../../hooks/sessions/useSessionRefresh.js';
 
 const NO_ITEMS = [];
 

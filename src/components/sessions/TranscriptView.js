@@ -9,8 +9,8 @@ import { IconButton } from '../ui/index.js';
 import { SessionScreen } from './SessionScreen.js';
 import { TranscriptLine } from './TranscriptLine.js';
 import { TranscriptStatus } from './TranscriptStatus.js';
-import { usePlayback } from './usePlayback.js';
-import { useTranscriptScroll } from './useTranscriptScroll.js';
+import { usePlayback } from '../../hooks/sessions/usePlayback.js';
+import { useTranscriptScroll } from '../../hooks/sessions/useTranscriptScroll.js';
 
 const NO_SEGMENTS = [];
 

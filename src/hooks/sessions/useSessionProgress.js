@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import { getSessionProgress } from '../services/sessions/sessionProgress.js';
-import { useIsOnline } from './useIsOnline.js';
-import { useProfile } from './useProfile.js';
-import { useServices } from './useServices.js';
+import { getSessionProgress } from '../../services/sessions/sessionProgress.js';
+import { useIsOnline } from '../useIsOnline.js';
+import { useProfile } from '../useProfile.js';
+import { useServices } from '../useServices.js';
 
 /** Returns the live result of `getSessionProgress` for `session`. */
 export function useSessionProgress(session) {

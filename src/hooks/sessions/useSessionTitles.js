@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getSessionTitle } from '../services/sessions/sessionTitles.js';
-import { useRecords } from './useRecords.js';
+import { getSessionTitle } from '../../services/sessions/sessionTitles.js';
+import { useRecords } from '../useRecords.js';
 
 /** Returns `getTitle(session)`. */
 export function useSessionTitles() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../hooks/useFeedback.js';
-import { useGoBack } from '../../hooks/useGoBack.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useFeedback } from '../useFeedback.js';
+import { useGoBack } from '../useGoBack.js';
+import { useServices } from '../useServices.js';
 
 /** Returns a handler that confirms, leaves the session's screen and deletes the session. */
 export function useSessionDeletion(sessionId) {

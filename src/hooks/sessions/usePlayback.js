@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useServices } from '../../hooks/useServices.js';
+import { useServices } from '../useServices.js';
 
 const IDLE_STATE = { positionSec: 0, isPlaying: false, hasFailed: false };
 

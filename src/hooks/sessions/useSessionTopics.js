@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { groupTopicsBySession } from '../services/sessions/sessionLists.js';
-import { useRecords } from './useRecords.js';
+import { groupTopicsBySession } from '../../services/sessions/sessionLists.js';
+import { useRecords } from '../useRecords.js';
 
 /** Returns `getTopics(sessionId)`, which returns `[{ mention, topic }]`. */
 export function useSessionTopics() {

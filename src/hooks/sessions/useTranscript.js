@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useIsOnline } from '../useIsOnline.js';
+import { useServices } from '../useServices.js';
 import { RequestError } from '../../utils/RequestError.js';
 
 /**

@@ -1,5 +1,5 @@
-import { useRefresh } from '../../hooks/useRefresh.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useRefresh } from '../useRefresh.js';
+import { useServices } from '../useServices.js';
 
 /** Like `useRefresh`, and also ends the upload queue's backoff. */
 export function useSessionRefresh() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useAction } from '../useAction.js';
+import { useFeedback } from '../useFeedback.js';
+import { useServices } from '../useServices.js';
 import { pickOwnerFields } from '../../services/records/ownerFields.js';
 
 /** Returns `removeRecord(id, message)`, which shows `message` with an Undo action. */
