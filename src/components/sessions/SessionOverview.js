@@ -2,7 +2,10 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSessionTopics } from '../../hooks/sessions/useSessionTopics.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
+import { CrisisCard } from '../crisis/CrisisCard.js';
 import { Banner, Chip, SegmentedControl } from '../ui/index.js';
 import { AudioNotice } from './AudioNotice.js';
 
@@ -13,6 +16,10 @@ export function SessionOverview({ session, progress, view, onChangeView }) {
   const { t } = useTranslation();
   const router = useRouter();
   const topics = useSessionTopics()(session.id);
+  const { records } = useServices();
+  const [dismissCrisisCard] = useAction(() =>
+    records.update('sessions', session.id, { isCrisisCardDismissed: true }),
+  );
   return (
     <>
       {topics.length > 0 && (
@@ -26,6 +33,9 @@ export function SessionOverview({ session, progress, view, onChangeView }) {
             />
           ))}
         </View>
+      )}
+      {session.hasSelfHarmLanguage && !session.isCrisisCardDismissed && (
+        <CrisisCard onDismiss={dismissCrisisCard} />
       )}
       {!session.canResurface && (
         <Banner tone="info" icon="eye-off-outline" message={t('sessions.resurfacingNotice')} />
