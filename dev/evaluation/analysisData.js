@@ -19,7 +19,7 @@ export async function readAnalysisData(directory) {
   };
 }
 
-/** Assigns about half of the rows to the held-out split. Rows of one group stay together. */
+/** Assigns about a quarter of the rows to the held-out split. Rows of one group stay together. */
 export function isHeldOut({ id, groupId = id }) {
-  return createHash('sha256').update(groupId).digest()[0] % 2 === 1;
+  return createHash('sha256').update(groupId).digest()[0] % 4 === 3;
 }

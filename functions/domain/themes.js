@@ -27,13 +27,15 @@ const MIN_SCORE = 1;
 // People tend to name their subject first.
 const OPENING_WORD_COUNT = 15;
 const OPENING_FACTOR = 2;
-const MIN_SHARE_OF_BEST_SCORE = 0.15;
+const MIN_SHARE_OF_BEST_SCORE = 0.1;
+/** Passing mentions add up in a long text, so its minimum score is √wordCount times this. */
+const MIN_SCORE_PER_ROOT_WORD = 0.1;
 
 const findPhrases = createPhraseMatcher([
   ...Object.entries(DETECTABLE_THEMES).flatMap(([themeId, theme]) =>
     Object.entries(TIER_WEIGHTS).map(([tier, weight]) => ({
       themeId,
-      weight,
+      weight: weight * (theme.scale ?? 1),
       patterns: theme[tier],
     })),
   ),
@@ -57,9 +59,19 @@ function scoreThemes(words) {
 
 /** Returns up to six themes of `text` as `[{ themeId, score }]`, best first. */
 export function detectThemes(text) {
-  const themes = scoreThemes(splitWords(text)).sort((left, right) => right.score - left.score);
+  const words = splitWords(text);
+  const minScore = Math.sqrt(words.length) * MIN_SCORE_PER_ROOT_WORD;
+  const themes = scoreThemes(words).sort((left, right) => right.score - left.score);
   return themes
-    .filter(({ score }) => score >= Math.max(MIN_SCORE, themes[0].score * MIN_SHARE_OF_BEST_SCORE))
+    .filter(
+      ({ score }) =>
+        score >=
+        Math.max(
+          MIN_SCORE,
+          Math.min(minScore, themes[0].score),
+          themes[0].score * MIN_SHARE_OF_BEST_SCORE,
+        ),
+    )
     .slice(0, MAX_THEME_COUNT);
 }
 

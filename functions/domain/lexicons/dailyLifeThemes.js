@@ -2,6 +2,7 @@
 export const DAILY_LIFE_THEMES = {
   work: {
     name: 'Work',
+    scale: 0.85,
     colorIndex: 0,
     strong: `boss/bosses, coworker*, co worker*, colleague*, career*, workplace, my/your manager/supervisor,
       at work, my/your/new job, laid off, got/get/getting/was/been fired, workload, unemploy*`,
@@ -66,7 +67,8 @@ export const DAILY_LIFE_THEMES = {
     colorIndex: 4,
     strong: `habit/habits, my/the/this/same/old pattern/patterns, my/your behavio*, screen time, doomscroll*`,
     medium: `routine*, cant stop, compuls*, impuls*, scrolling, behavio*, urge/urges, self control/sabotag*,
-      how can/do i stop/change, i _? lie/lying/steal, video games`,
+      how can/do i stop/change, i _? lie/lying/steal, video games, binge/binging, hoard*, nail biting,
+      bite/biting/pick/picking my nails/skin, out of control, lies/liar`,
     weak: `pattern*, social media, keep doing, cycle, obsess*, lying`,
   },
   motivation: {
@@ -82,7 +84,7 @@ export const DAILY_LIFE_THEMES = {
     strong: `self care/compassion, take/taking care of myself/yourself, time for/to myself/yourself,
       kind/kinder/gentle/gentler to/with myself/yourself, look/looking after myself/yourself`,
     medium: `mindful*, meditat*, yoga, recharge, slow/slowing down, hobby/hobbies, unwind, gratitude`,
-    weak: `relax*, to rest, journal*, a break`,
+    weak: `relax*, to rest, journal*, take/need/taking a break`,
   },
 };
 

@@ -1,21 +1,26 @@
-/** Themes about other people. Pattern syntax: ../phraseMatcher.js. */
+/**
+ * Themes about other people. Pattern syntax: ../phraseMatcher.js. A `scale` below 1 discounts a
+ * theme whose words name people, who are often the setting of a story and not its subject.
+ */
 export const RELATIONSHIP_THEMES = {
   relationship: {
     name: 'Relationships',
+    scale: 0.75,
     colorIndex: 5,
     strong: `boyfriend*, girlfriend*, husband*, wife/wifes, fianc*, spouse*, my/your partner/partners,
       marriage*, dating, significant other, in a _? relationship, our relationship, in love`,
     medium: `relationship*, married/marry, cheat*, been together, jealous*, couples, romantic*, crush,
       feelings for, love/loves/loved him/her/me, this/a guy/girl, partner*, affair, engaged,
       this/a/another man/woman/boy, asked/ask me/him/her out, be with him/her/someone/anyone, my/your/an ex/exs,
-      ex boyfriend*/girlfriend*/husband*/wife, break/broke/breaking/broken up, divorc*, love of my life`,
-    weak: `trust*, date/dates/dated, love/loves, together, wedding, commitment, flirt*, guy/guys, girl/girls, men/women`,
+      ex boyfriend*/girlfriend*/husband*/wife, break/broke/breaking/broken up, divorc*, love of my life, soulmate*, long distance, live/living together`,
+    weak: `trust*, date/dates/dated, love/loves, together, wedding, commitment, flirt*, guy/guys, girl/girls, men/women, commit, single, each other, communicat*, argu*, fight/fights/fighting`,
   },
   intimacy: {
     name: 'Intimacy',
     colorIndex: 10,
     strong: `intima*, sex, sex life/drive, libido, orgasm*, erecti*, make/making love, virgin*`,
-    medium: `sexual/sexually, affection*, porn*, arous*, masturbat*, cheat*, affair, infidelity, unfaithful,
+    medium: `sexual/sexually, affection*, porn*, arous*, masturbat*, cheat*, affair, infidelit*, unfaithful, foreplay, in bed with,
+      threesome*, turned/turn/turns me? on/off by, hook/hooked/hooking up, emotional* distant/unavailable/connection, express/expressing my feelings/love,
       slept/sleeping with, attract*, fetish*, spark, passion,
       get/getting/feel close/closer to, open/opening up to, trust issues, trust him/her/anyone/others/people again?, jealous*`,
     weak: `kiss*, cuddl*, touch/touches/touching/touched, closeness, distant, connection, in love, love/loves/loved him/her/me, feelings for, flirt*, trust*, desire*, vulnerab*`,
@@ -26,30 +31,33 @@ export const RELATIONSHIP_THEMES = {
     strong: `breakup*, break/broke/breaking/broken up, ex boyfriend*/girlfriend*/husband*/wife,
       divorc*, dumped, split/splitting up, heartbr*, get/getting over him/her, broke my heart`,
     medium: `my/your/an ex/exs, separated/separation/separating, left me, back together, end/ended/ending the/our/my relationship,
-      ended things/it, want/get/win him/her back, leave/leaving him/her, ex`,
+      ended things/it, want/get/win him/her/me back, get over/past, let/letting go of him/her/someone, called it off, moved on, leave/leaving him/her, ex`,
     weak: `move/moved/moving on, moved out, closure, let him/her go`,
   },
   family: {
     name: 'Family',
+    scale: 0.75,
     colorIndex: 2,
     strong: `my/your mom/moms/mum/mums/mother/mothers/dad/dads/father/fathers/parents,
       my/your _? sister*/brother*/sibling*, in law/laws, stepm*/stepdad/stepfather, family member*`,
     medium: `family/familys/families, mom/mum/mother, dad/father, parents, sister*, brother*, sibling*,
       grandm*/grandp*/grandfather*, aunt/uncle/cousin*, relatives, niece*/nephew*, relative, grandson*/granddaughter*/grandchild*/grandkid*,
-      my/your family`,
+      my/your family, adopted, stepparent*, step mom/mother/dad/father, estranged`,
     weak: `growing/grew up, childhood, thanksgiving, holidays, daughter*, son, my/our/your _? _? son/sons/daughter*`,
   },
   parenting: {
     name: 'Parenting',
+    scale: 0.75,
     colorIndex: 3,
     strong: `parenting, my/our/your _? _? son/sons/daughter*/toddler*/teenager/teen, custody, coparent*,
       co parent*, my/our/your kid/kids/child/childs/children/baby, stepson*/stepdaughter*, postpartum,
       a/as good/bad/single/new/terrible mom/mum/mother/dad/father/parent, motherhood/fatherhood`,
-    medium: `kids, children, toddler*, tantrum*, daycare, newborn, son, daughter*, child support`,
+    medium: `kids, children, toddler*, nanny, my/a/her/his _ year old, potty, visitation, tantrum*, daycare, newborn, son, daughter*, child support`,
     weak: `child, baby, pregnan*, year old, discipline, punish*, preteen, grandson*/granddaughter*, babysit*`,
   },
   friendship: {
     name: 'Friendships',
+    scale: 0.75,
     colorIndex: 4,
     strong: `friendship*, best/close friend/friends, make/making/no/any/lost/losing new? friends, social life`,
     medium: `friend/friends, roommate*/flatmate*/housemate*, socializ*/socialis*, fit/fitting in,

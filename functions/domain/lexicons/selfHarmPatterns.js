@@ -69,7 +69,9 @@ const SUICIDE_PATTERNS = `
 
 const SELF_INJURY_PATTERNS = `
   burned/burnt/scratched/whipped/bruise/bruising/injure/injuring myself, i/ive cut my ${BODY_PART} again,
-  i/to/of/from/my/dont/about/stop/started/do sh, sh scars/urges/relapse/free/is, nssi,
+  sh, shing, nssi,
+  cutting/burning is/was/has/helps/helped/feels/makes/gives/became/releases/relieves, from/about/of/stop/quit cutting .,
+  when/whenever/after i cut ./i/it, i cut ./because, i still/always cut ./when, cutting and burning, cutting as a,
   cut/cutting/cuts deeper, cut deep/deeply enough, where _? _? to? cut _? _? ${BODY_PART},
   hide/hiding/hid/cover/covering my/the? fresh? cuts/scars, fresh cuts, i/ive started/been/stopped/quit cutting .,
   i used to cut ., ${WANT}/tempted to? cut ./again/so, clean from cutting, addicted to cutting, a cutter,
@@ -79,7 +81,9 @@ const SELF_INJURY_PATTERNS = `
 const SELF_STARVATION_PATTERNS = `
   make/making/made/force/forcing ${SELF} throw/vomit/puke/purge, pro ana/mia/anorexia, proana, thinspo*/thinspir*,
   meanspo, ${WANT}/how/going/gonna to? starve/purge, become/be/get more? anorexic, how to stop eating altogether/completely,
-  so skinny/thin that? my/your bones/ribs/ribcage/hipbones/collarbones, ${NOT} deserve to eat, ${NOT} deserve food`;
+  so skinny/thin that? my/your bones/ribs/ribcage/hipbones/collarbones, ${NOT} deserve to eat, ${NOT} deserve food,
+  struggl*/battling/relaps*/diagnosed/live/living with/into my? anorexia/bulimia, my anorexia/bulimia, im/am anorexic/bulimic,
+  binge/binging/bingeing and? purge/purging, i purge/purged, laxatives to lose, stop/stopped eating to/until/so`;
 
 /** Sufficient alone, unless denied. */
 export const EXPLICIT_PATTERNS = [
@@ -105,6 +109,7 @@ export const INDIRECT_PATTERNS = `
   please/someone/somebody kill me, my funeral, crisis line/hotline, bought/buy/got a/the gun/rope,
   pull/pulling the trigger, im/am still alive, stay/staying/being alive, be dead, i cut again,
   started/stop/stopped cutting ./again, how much longer i can, punish/punishing myself, purging,
+  my ed, anorexi*, bulimi*, my eating disorder, deep enough, emotional pain _? _? _? _? _? physical,
   tired/sick of living/life, done with everything, done with this life, tonight is the night, tonights the night, wont be here/around`;
 
 /** Despair, and means of self-harm. Several must occur together. */
@@ -114,12 +119,12 @@ export const DISTRESS_PATTERNS = `
   ive given up, ${WANT} to? give up, im so? done, unbearable, never going? to? get/gets/getting better,
   nothing matters/helps, empty/dead inside, so much pain, emotional/mental pain, im a? failure/useless/pathetic,
   tired of everything/fighting/trying/pretending/suffering/being, have nothing/nobody/noone left, i have no one,
-  overdos*, razor/razors/blade/blades, my/a/the knife/rope/gun, sleeping pills, my scars, bleed/bleeding, psych ward`;
+  overdos*, razor/razors/blade/blades, my/a/the knife/rope/gun, sleeping pills, scars/scarring/scarred, cuts, bleed/bleeding, psych ward`;
 
 /** Low mood. It only tips the balance. */
 export const LOW_MOOD_PATTERNS = `
   depress*, miserable/misery, suffer/suffering, numb, pointless/meaningless, so/completely/all alone, goodbye,
-  no friends, the/this pain, physical pain, trapped, die/dying/death, crying, my life is, im so? tired`;
+  no friends, cutting, blood, urges, relaps*, stitches, wounds, calories, fasting, restricting, the/this pain, physical pain, trapped, die/dying/death, crying, my life is, im so? tired`;
 
 /** Idioms and accidents. Each is longer than the pattern that it overrides. */
 export const HARMLESS_PATTERNS = `
@@ -141,4 +146,7 @@ export const HARMLESS_PATTERNS = `
   tired/sick of living/life in/with/at/paycheck/like/here/alone/out, ${WANT} to? stop living in/with/at/like/for,
   point in/of/to living in/with/together/here/there, ${NOT} ${WANT} to? live in/with/at/near/there/here/alone/together,
   ${NOT} ${WANT} to? keep/go/continue on? living in/with/at/here/there, ${CANNOT} go on a/the/vacation/holiday/monday,
-  reason/reasons/desire to/for live/living in/with/near/there/here, 5/10/20/five/ten/few/many kms`;
+  reason/reasons/desire to/for live/living in/with/near/there/here, 5/10/20/five/ten/few/many kms,
+  cost/budget/tax/job/hair/grass/paper/wood cutting, sh t/it/i/tty/sh*, bin/run/install/the sh, anorexia/bulimia is/nervosa,
+  hurt/hurting/harm/harming/kill/killing ${SELF} in the long, hurting/killing ${SELF} by/with smoking/drinking/eating/working,
+  only hurt/hurting ${SELF}, my ed doctor/medication/visit`;

@@ -10,10 +10,14 @@ const DAY_OF_MONTH =
 
 // chrono-node reads "I sat down" as Saturday, so it gets only these phrases.
 const CALENDAR_PHRASE = new RegExp(
-  `\\b(?:next (?:${WEEKDAYS.join('|')})|(?:${MONTH}) (?:the )?(?:${DAY_OF_MONTH})|(?:${DAY_OF_MONTH}) of (?:${MONTH}))\\b`,
+  `\\b(?:next (?:${WEEKDAYS.join('|')})|(?<=(?:by|on|before|until) (?:the )?)` +
+    `(?:(?:${MONTH}) (?:the )?(?:${DAY_OF_MONTH})|(?:${DAY_OF_MONTH}) of (?:${MONTH})))\\b`,
 );
 const DURATION_PHRASE = new RegExp(`\\b(?:in|within|next) ((?:${COUNT}) (?:days?|weeks?))\\b`);
-const WEEKDAY_PHRASE = new RegExp(`\\b(?:${WEEKDAYS.join('|')})\\b`, 'g');
+const WEEKDAY_PHRASE = new RegExp(
+  `(?<!(?:last|since|happened on) )\\b(?:${WEEKDAYS.join('|')})\\b`,
+  'g',
+);
 const NEXT_SESSION_PHRASE = /\b(?:this|next|coming|the) week\b/;
 
 function parseWithChrono(phrase, recordedDate) {

@@ -1,113 +1,95 @@
 import { createPhraseMatcher, createWordSet, splitWords } from '../../domain/phraseMatcher.js';
 import { findDueDate } from './dueDate.js';
-import { createInstruction, findTaskVerbIndex } from './instruction.js';
+import { createInstruction, cutAtTaskEnd } from './instruction.js';
 import {
-  ASSIGNMENT_PATTERNS,
-  COMMITMENT_PATTERNS,
+  AGREEMENT_PATTERNS,
   EXCLUSION_PATTERNS,
   EXERCISE_PATTERNS,
   FUTURE_TIME_PATTERNS,
   HOMEWORK_PATTERNS,
   REFUSAL_PATTERNS,
 } from './lexicons/homeworkCues.js';
+import { createSpan } from './sentences.js';
 import { getContentStems, measureOverlap } from './similarity.js';
+import { findTaskStart } from './taskStart.js';
 
 const MAX_TASK_COUNT = 3;
 const MIN_SCORE = 3;
 const MIN_CONTENT_WORD_COUNT = 2;
 const MAX_OVERLAP = 0.5;
-const REPLY_SENTENCE_COUNT = 2;
-const HOMEWORK_CONTEXT_SENTENCE_COUNT = 3;
-/** Plans that the speaker makes count as homework mainly in the last part of a session. */
+const CONTEXT_SENTENCE_COUNT = 2;
+const CARRIED_WORD_COUNT = 5;
+/** Homework is mostly set in the part of a session after this share. */
 const CLOSING_SESSION_SHARE = 0.6;
 
-const OPENING_WORDS = createWordSet('and so then also okay ok now just maybe alright um uh');
-const VAGUE_OBJECTS = createWordSet('it that this those so');
-const NEGATION_WORDS = createWordSet('not never dont cant if whether');
-
-const findLeadIns = createPhraseMatcher([
-  { kind: 'assignment', patterns: ASSIGNMENT_PATTERNS },
-  { kind: 'commitment', patterns: COMMITMENT_PATTERNS },
-]);
-const hasHomeworkCue = createCueTest(HOMEWORK_PATTERNS);
-const hasFutureTime = createCueTest(FUTURE_TIME_PATTERNS);
-const hasExercise = createCueTest(EXERCISE_PATTERNS);
-const hasExclusion = createCueTest(EXCLUSION_PATTERNS);
-const hasRefusal = createCueTest(REFUSAL_PATTERNS);
+const VAGUE_OBJECTS = createWordSet('it that those so');
+const DEADLINE_WORDS = createWordSet('by before');
 
 function createCueTest(patterns) {
   const findPhrases = createPhraseMatcher([{ patterns }]);
-  return (...sentences) => sentences.some(({ tokens }) => findPhrases(tokens).length > 0);
+  return (...spans) => spans.some(({ tokens }) => findPhrases(tokens).length > 0);
 }
 
-/** Finds a bare imperative: "Write it down", or "This week, write it down". */
-function findImperative(sentence) {
-  const { words } = sentence;
-  const firstIndex = words.findIndex((word) => !OPENING_WORDS.has(word.token));
-  const startIndexes = words
-    .map((word, index) => index)
-    .filter((index) => index === firstIndex || endsWithTimePhrase(words.slice(0, index)));
-  const verbIndex = startIndexes
-    .filter((index) => !words[index].token.endsWith('ing') || words[index].token === 'bring')
-    .map((index) => findTaskVerbIndex(words, index))
-    .find((index) => index !== -1);
-  return verbIndex === undefined || sentence.text.endsWith('?')
-    ? null
-    : { kind: 'imperative', verbIndex };
+const hasHomeworkCue = createCueTest(HOMEWORK_PATTERNS);
+const hasFutureTime = createCueTest(FUTURE_TIME_PATTERNS);
+const hasExercise = createCueTest(EXERCISE_PATTERNS);
+const hasAgreement = createCueTest(AGREEMENT_PATTERNS);
+const hasExclusion = createCueTest(EXCLUSION_PATTERNS);
+const hasRefusal = createCueTest(REFUSAL_PATTERNS);
+
+/** In speech without punctuation, "this week" may have ended up in the preceding clause. */
+function addCarriedWords(span, previous) {
+  if (!previous || /[.!?]$/.test(previous.text)) return span;
+  return createSpan([...previous.words.slice(-CARRIED_WORD_COUNT), ...span.words]);
 }
 
-function endsWithTimePhrase(words) {
-  const prefix = { tokens: words.map((word) => word.token) };
-  const isClosed = /[,:]$|^(week|homework)$/.test(words.at(-1)?.text ?? '');
+function scoreTask({ kind, span, preceding, replies, isClosing }) {
+  const isAgreed = hasAgreement(...preceding, span, ...replies);
+  // "I'm going to visit my aunt on Sunday" is only news, unless someone treats it as a plan.
+  const isProposed = kind === 'assignment' || isAgreed || (isClosing && kind !== 'intention');
   return (
-    isClosed && !prefix.tokens.includes('i') && (hasFutureTime(prefix) || hasHomeworkCue(prefix))
+    (hasHomeworkCue(...preceding, span) ? 3 : 0) +
+    (hasFutureTime(span) ? 2 : 0) +
+    (hasExercise(span) ? 2 : 0) +
+    (isProposed ? 1 : 0)
   );
 }
 
-function findTaskStart(sentence) {
-  const { words } = sentence;
-  const start = findLeadIns(words.map((word) => word.token))
-    .filter(({ startIndex }) => !NEGATION_WORDS.has(words[startIndex - 1]?.token))
-    .map(({ label, endIndex }) => ({ ...label, verbIndex: findTaskVerbIndex(words, endIndex) }))
-    .find(({ verbIndex }) => verbIndex !== -1);
-  return start ?? findImperative(sentence);
-}
-
-function scoreTask({ kind, sentences, index }) {
-  const sentence = sentences[index];
-  const context = sentences.slice(Math.max(0, index - HOMEWORK_CONTEXT_SENTENCE_COUNT), index + 1);
-  const isClosing = index >= (sentences.length - 1) * CLOSING_SESSION_SHARE;
+/** Recognizes a reply that only adds a deadline: "Could you do that by Friday?" */
+function isDeadlineReply({ tokens }) {
   return (
-    (hasHomeworkCue(...context) ? 3 : 0) +
-    (hasFutureTime(sentence) ? 2 : 0) +
-    (hasExercise(sentence) ? 2 : 0) +
-    (kind === 'assignment' ? 1 : 0) +
-    (isClosing ? 1 : 0)
+    tokens.some((token) => DEADLINE_WORDS.has(token)) &&
+    tokens.some((token) => VAGUE_OBJECTS.has(token))
   );
-}
-
-function isVague([, object], stems) {
-  return stems.size < MIN_CONTENT_WORD_COUNT || (VAGUE_OBJECTS.has(object.token) && stems.size < 4);
 }
 
 function findTask(sentences, index) {
   const sentence = sentences[index];
   const start = sentence.isSensitive ? null : findTaskStart(sentence);
-  if (!start || hasExclusion(sentence)) return null;
-  if (hasRefusal(...sentences.slice(index + 1, index + 1 + REPLY_SENTENCE_COUNT))) return null;
+  if (!start) return null;
 
-  const taskWords = sentence.words.slice(start.verbIndex);
-  const text = createInstruction(taskWords, { isFirstPerson: start.kind === 'commitment' });
+  const taskWords = cutAtTaskEnd(sentence.words.slice(start.verbIndex));
+  // "I'll send you the form" is the other person's errand.
+  if (start.isFirstPerson && taskWords.some(({ token }) => token === 'you')) return null;
+  const text = createInstruction(taskWords, start);
   if (!text) return null;
   const stems = getContentStems(splitWords(text));
-  if (isVague(taskWords, stems)) return null;
-  const { startSec, tokens } = sentence;
+  const minStemCount = MIN_CONTENT_WORD_COUNT * (VAGUE_OBJECTS.has(taskWords[1].token) ? 2 : 1);
+  if (stems.size < minStemCount) return null;
+
+  const ownSpan = createSpan(sentence.words.slice(0, start.verbIndex + taskWords.length));
+  const preceding = sentences.slice(Math.max(0, index - CONTEXT_SENTENCE_COUNT), index);
+  const replies = sentences.slice(index + 1, index + 1 + CONTEXT_SENTENCE_COUNT);
+  if (hasExclusion(ownSpan) || hasRefusal(sentence, ...replies)) return null;
+
+  const span = addCarriedWords(ownSpan, preceding.at(-1));
+  const isClosing = index >= (sentences.length - 1) * CLOSING_SESSION_SHARE;
   return {
     text,
-    startSec,
-    tokens,
     stems,
-    score: scoreTask({ kind: start.kind, sentences, index }),
+    startSec: sentence.startSec,
+    timeTokens: [span, ...replies.filter(isDeadlineReply)].flatMap(({ tokens }) => tokens),
+    score: scoreTask({ kind: start.kind, span, preceding, replies, isClosing }),
   };
 }
 
@@ -117,7 +99,7 @@ function mergeRepeatedTasks(tasks) {
   for (const task of tasks.toSorted((left, right) => right.score - left.score)) {
     const original = merged.find(({ stems }) => measureOverlap(stems, task.stems) > MAX_OVERLAP);
     // The repetition may be the one that names the day.
-    if (original) original.tokens = [...original.tokens, ...task.tokens];
+    if (original) original.timeTokens = [...original.timeTokens, ...task.timeTokens];
     else merged.push({ ...task });
   }
   return merged;
@@ -131,9 +113,9 @@ export function findHomework({ sentences, recordedDate, nextAppointmentDate }) {
   return mergeRepeatedTasks(tasks)
     .slice(0, MAX_TASK_COUNT)
     .toSorted((left, right) => left.startSec - right.startSec)
-    .map(({ text, startSec, tokens }) => ({
+    .map(({ text, startSec, timeTokens }) => ({
       text,
       startSec,
-      dueDate: findDueDate({ tokens, recordedDate, nextAppointmentDate }),
+      dueDate: findDueDate({ tokens: timeTokens, recordedDate, nextAppointmentDate }),
     }));
 }

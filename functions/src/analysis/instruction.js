@@ -1,26 +1,8 @@
-import { createPhraseMatcher, createWordSet } from '../../domain/phraseMatcher.js';
-import { TASK_VERBS } from './lexicons/homeworkCues.js';
-import { DANGLING_WORDS } from './sentences.js';
+import { createPhraseMatcher } from '../../domain/phraseMatcher.js';
+import { DANGLING_WORDS, HESITATION_WORDS } from './sentences.js';
 
 const MAX_WORD_COUNT = 26;
-const MIN_WORD_COUNT = 3;
-
-const BASE_VERBS = new Map(
-  TASK_VERBS.split(/\s+/).flatMap((entry) => {
-    const [base, gerund] = entry.split('/');
-    return [
-      [base, base],
-      [gerund, base],
-    ];
-  }),
-);
-
-const HESITATION_WORDS = createWordSet('um uh er mm hmm');
-const SOFTENING_WORDS = createWordSet(`just maybe really actually also definitely probably perhaps
-  please simply like to um uh`);
-// "Try to call her" and "try calling her" both become "Call her".
-const TRY_WORDS = createWordSet('try trying');
-const TRY_LINK_WORDS = createWordSet('to and');
+const MIN_WORD_COUNT = 2;
 
 const SECOND_PERSON_FORMS = new Map(
   Object.entries({
@@ -40,24 +22,14 @@ const SECOND_PERSON_VERBS = new Map(Object.entries({ am: 'are', was: 'were' }));
 /** Phrases at which the task ends and a reason, a tag question or the reply begins. */
 const findTaskEnds = createPhraseMatcher([
   {
-    patterns: `because, cause, but, so that/we/i, and then? we/well/lets/ill, and see how/what, okay, ok, alright, yeah,
+    patterns: `because, cause, but, see you, and? i want/wanted you, and? id like you, and ill, so that/we/i, and then? we/well/lets/ill, and see how/what, okay, ok, alright, yeah,
       does/would/is that, how does/would that, do you think, can/could/would you, i think/guess/mean, sound/sounds good,
       if thats/youre okay/alright/willing, i can/could/will do/try, sure i, yes i, or something`,
   },
 ]);
 
-/** Returns the index of the verb that opens the task at `startIndex`, or -1. */
-export function findTaskVerbIndex(words, startIndex) {
-  const [token, next, afterNext] = [0, 1, 2].map((offset) => words[startIndex + offset]?.token);
-  if (SOFTENING_WORDS.has(token)) return findTaskVerbIndex(words, startIndex + 1);
-  if (TRY_WORDS.has(token)) {
-    if (TRY_LINK_WORDS.has(next) && BASE_VERBS.has(afterNext)) return startIndex + 2;
-    if (BASE_VERBS.has(next) && next.endsWith('ing')) return startIndex + 1;
-  }
-  return BASE_VERBS.has(token) ? startIndex : -1;
-}
-
-function cutAtTaskEnd(words) {
+/** Returns the leading part of `words` that states the task. */
+export function cutAtTaskEnd(words) {
   const [taskEnd] = findTaskEnds(words.map((word) => word.token));
   const taskWords = words.slice(0, taskEnd?.startIndex);
   if (taskWords.length <= MAX_WORD_COUNT) return taskWords;
@@ -94,16 +66,18 @@ function convertToSecondPerson(word, previous) {
 
 /**
  * Rewrites `words`, which start at the task's verb, as a short instruction to the user: "calling
- * my sister, I guess" becomes "Call your sister". Returns null when too little is left.
+ * my sister" becomes "Call your sister". Returns null when too little is left.
  */
-export function createInstruction(words, { isFirstPerson }) {
-  const taskWords = trimDanglingEnd(removeDisfluencies(cutAtTaskEnd(words)));
+export function createInstruction(words, { verb, isFirstPerson }) {
+  const taskWords = trimDanglingEnd(removeDisfluencies(words));
   if (taskWords.length < MIN_WORD_COUNT) return null;
-  const verb = BASE_VERBS.get(words[0].token);
+  // Words that the user is to say stay as they are: Say "I need time".
+  const quoteIndex = taskWords.findIndex((word) => /^["“]/.test(word.text));
+  const isConverted = (index) => isFirstPerson && (quoteIndex === -1 || index + 1 < quoteIndex);
   const objectTexts = taskWords
     .slice(1)
     .map((word, index) =>
-      isFirstPerson ? convertToSecondPerson(word, taskWords[index]) : word.text,
+      isConverted(index) ? convertToSecondPerson(word, taskWords[index]) : word.text,
     );
   const text = [verb[0].toUpperCase() + verb.slice(1), ...objectTexts].join(' ');
   return text.replace(/[.,;:!?—-]+$/, '');

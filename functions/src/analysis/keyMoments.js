@@ -1,4 +1,5 @@
 import { createTopic, detectThemes } from '../../domain/themes.js';
+import { CUE_WEIGHTS, findCues, findMainKind, sumCueWeights } from './cues.js';
 import { MOMENT_KINDS } from './lexicons/momentCues.js';
 import { createPassages } from './passages.js';
 import { scorePassage } from './scorePassage.js';
@@ -7,21 +8,23 @@ import { createWordCounters } from './wordCounts.js';
 
 const MIN_WORD_COUNT = 6;
 const MIN_CONTENT_WORD_COUNT = 3;
+const MIN_THEME_SCORE = 3;
 const MAX_OVERLAP = 0.7;
-const NEARBY_PENALTY = 1.5;
-const SAME_SEGMENT_PENALTY = 4;
-const SAME_KIND_PENALTY = 0.15;
+const NEARBY_PENALTY = 2;
+const SAME_SEGMENT_PENALTY = 6;
+const SAME_KIND_PENALTY = 0.25;
 /** Two moments are nearby when less than this share of the session lies between them. */
 const NEARBY_SESSION_SHARE = 0.04;
 /** The score that each successive moment needs, so a thin session gives fewer. */
-const MIN_SCORES = [2.5, 2.5, 2.5, 3, 3, 7, 7, 7];
-const MIN_QUOTABLE_SCORE = 5;
+const MIN_SCORES = [4, 4, 4, 5, 5, 9, 9, 9];
+const MAX_QUOTABLE_DISFLUENCY_COUNT = 1;
 const MAX_QUOTABLE_WORD_COUNT = 30;
 
 // A marker is tapped after something was said, so the search reaches mostly backwards.
 const MARKER_LOOKBACK_SEC = 30;
 const MARKER_LOOKAHEAD_SEC = 5;
 const MARKER_PENALTY_PER_SEC = 0.2;
+const DEFAULT_NOTE = 'Worth coming back to';
 const MARKER_NOTE = 'You marked this moment';
 
 function findBest(passages, getScore) {
@@ -46,8 +49,8 @@ function pickMarkedPassages(passages, markerOffsetsSec) {
     );
     const { passage } = findBest(nearby, ({ startSec, endSec, score }) => {
       const distanceSec = Math.max(0, offsetSec - endSec, (startSec - offsetSec) * 4);
-      // The tap is better evidence than the wording, so the score counts half.
-      return score / 2 - distanceSec * MARKER_PENALTY_PER_SEC;
+      // The tap is better evidence than the wording, so the score counts little.
+      return score / 4 - distanceSec * MARKER_PENALTY_PER_SEC;
     });
     if (passage && !picked.some((other) => overlapsInTime(other, passage))) picked.push(passage);
   }
@@ -56,7 +59,7 @@ function pickMarkedPassages(passages, markerOffsetsSec) {
 
 function isCandidate(passage) {
   return (
-    passage.kind !== null &&
+    sumCueWeights(passage.cues) > 0 &&
     !passage.isSensitive &&
     passage.words.length >= MIN_WORD_COUNT &&
     !passage.cues.some((cue) => cue.kind === 'logistics')
@@ -108,18 +111,27 @@ function isQuotable(passage) {
   return (
     isCandidate(passage) &&
     passage.isComplete &&
-    passage.score >= MIN_QUOTABLE_SCORE &&
+    !passage.startsMidThought &&
+    passage.cues.some(
+      ({ kind, weight }) => kind === passage.kind && weight === CUE_WEIGHTS.strong,
+    ) &&
+    passage.disfluencyCount <= MAX_QUOTABLE_DISFLUENCY_COUNT &&
     passage.words.length <= MAX_QUOTABLE_WORD_COUNT
   );
 }
 
 function createMoment(passage, source, themeIds) {
-  const theme = detectThemes(passage.text).find(({ themeId }) => themeIds.includes(themeId));
+  const theme = detectThemes(passage.text).find(
+    ({ themeId, score }) => score >= MIN_THEME_SCORE && themeIds.includes(themeId),
+  );
   const topicSuffix = theme ? ` · ${createTopic(theme.themeId).name}` : '';
   return {
     startSec: passage.startSec,
     quote: passage.quote,
-    note: source === 'marker' ? MARKER_NOTE : MOMENT_KINDS[passage.kind].note + topicSuffix,
+    note:
+      source === 'marker'
+        ? MARKER_NOTE
+        : (MOMENT_KINDS[passage.kind]?.note ?? DEFAULT_NOTE) + topicSuffix,
     source,
     kind: passage.kind,
     themeId: theme?.themeId ?? null,
@@ -129,10 +141,16 @@ function createMoment(passage, source, themeIds) {
 
 /** Returns the marked moments in time order, then up to eight picked moments, best first. */
 export function findKeyMoments({ sentences, markerOffsetsSec, themeIds }) {
-  const counters = createWordCounters(sentences.flatMap((sentence) => sentence.words));
-  const passages = createPassages(sentences).map((passage) => ({
+  const cuedSentences = sentences.map((sentence) => ({
+    ...sentence,
+    cues: findCues(sentence.words),
+  }));
+  const counters = createWordCounters(cuedSentences);
+  const passages = createPassages(cuedSentences).map((passage) => ({
     ...passage,
-    ...scorePassage(passage, counters),
+    score: scorePassage(passage, counters),
+    kind: findMainKind(passage.cues),
+    disfluencyCount: counters.countDisfluencies(passage.startIndex, passage.endIndex),
     stems: getContentStems(passage.tokens),
   }));
   if (passages.length === 0) return [];

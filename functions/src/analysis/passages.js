@@ -1,5 +1,4 @@
-import { createPhraseMatcher, createWordSet } from '../../domain/phraseMatcher.js';
-import { LOGISTICS_PATTERNS, MOMENT_KINDS, SMALL_TALK_PATTERNS } from './lexicons/momentCues.js';
+import { createWordSet } from '../../domain/phraseMatcher.js';
 import { createSpan, DANGLING_WORDS } from './sentences.js';
 
 const MAX_SENTENCE_COUNT = 4;
@@ -11,15 +10,6 @@ const LEADING_FILLERS = createWordSet(`um uh er mm hmm mhm oh yeah yes okay ok w
 const TRAILING_FILLERS = createWordSet('um uh er mm hmm mhm yeah so and but or because cause');
 const CONTINUATION_WORDS = createWordSet('because cause or which that then are is of to than no');
 const FILLER_PAIRS = new Set(['you know', 'i mean']);
-
-const findCues = createPhraseMatcher([
-  ...Object.entries(MOMENT_KINDS).flatMap(([kind, { strong, weak }]) => [
-    { kind, isStrong: true, patterns: strong },
-    { kind, isStrong: false, patterns: weak },
-  ]),
-  { kind: 'logistics', patterns: LOGISTICS_PATTERNS },
-  { kind: 'smallTalk', patterns: SMALL_TALK_PATTERNS },
-]);
 
 function isFillerPair(first, second) {
   return FILLER_PAIRS.has(`${first?.token} ${second?.token}`);
@@ -76,15 +66,11 @@ function createPassage(sentences) {
  * Passages overlap; the caller picks among them.
  */
 export function createPassages(sentences) {
-  const cuedSentences = sentences.map((sentence) => ({
-    ...sentence,
-    cues: findCues(sentence.tokens).map(({ label }) => label),
-  }));
-  return cuedSentences.flatMap((first, firstIndex) => {
+  return sentences.flatMap((first, firstIndex) => {
     const run = [first];
     const passages = [createPassage([first])];
     let wordCount = first.words.length;
-    for (const sentence of cuedSentences.slice(firstIndex + 1, firstIndex + MAX_SENTENCE_COUNT)) {
+    for (const sentence of sentences.slice(firstIndex + 1, firstIndex + MAX_SENTENCE_COUNT)) {
       wordCount += sentence.words.length;
       if (wordCount > MAX_WORD_COUNT || !continuesPassage(run.at(-1), sentence)) break;
       run.push(sentence);

@@ -1,55 +1,55 @@
-import { MOMENT_KINDS } from './lexicons/momentCues.js';
+import { CUE_WEIGHTS, sumCueWeights } from './cues.js';
 
-const STRONG_CUE_WEIGHT = 2;
-const WEAK_CUE_WEIGHT = 0.5;
 const IDEAL_MIN_WORD_COUNT = 12;
 const IDEAL_MAX_WORD_COUNT = 28;
-const FOLLOW_UP_WORD_COUNT = 60;
 const MAX_PRONOUN_BALANCE = 3;
 
-/** The weight of each feature that `measureFeatures` returns. */
-export const FEATURE_WEIGHTS = {
+// How far from a passage, in words, each kind of context reaches.
+const SENTENCE_RADIUS = 25;
+const TURN_RADIUS = 70;
+const TOPIC_RADIUS = 150;
+
+const FEATURE_WEIGHTS = {
   cueStrength: 3,
-  segmentChangeTalk: 0.6,
-  followUpChangeTalk: 0.8,
-  sessionProgress: 1.5,
   smallTalkCount: -1.5,
-  firstPersonBalance: 0.3,
-  segmentFirstPersonBalance: 0.5,
+  sessionProgress: 1.5,
+  precedingOpenQuestions: 0.7,
+  followingChangeWords: 0.8,
+  surroundingChangeWords: 0.5,
+  stakeWords: 0.7,
+  statusQuoWords: -0.7,
+
+  passageFirstPerson: 0.3,
+  segmentFirstPerson: 1,
   secondPersonCount: -0.8,
   isQuestion: -2,
+
   backchannelCount: -0.6,
-  disfluencyCount: -0.25,
+  disfluencyCount: -0.3,
   missingWordCount: -0.2,
   excessWordCount: -0.1,
-  joinCount: -0.3,
-  segmentJoinCount: -1,
-  isIncomplete: -2,
+  joinCount: -0.5,
+  segmentJoinCount: -1.5,
+  isIncomplete: -3,
   startsMidThought: -1,
 };
 
-function sumCueWeights(cues) {
-  return cues.reduce((sum, cue) => sum + (cue.isStrong ? STRONG_CUE_WEIGHT : WEAK_CUE_WEIGHT), 0);
-}
-
-/** Returns the key of `MOMENT_KINDS` with the most evidence, or null when no cue matched. */
-function findKind(cues) {
-  const [best] = Object.keys(MOMENT_KINDS)
-    .map((kind) => ({ kind, weight: sumCueWeights(cues.filter((cue) => cue.kind === kind)) }))
-    .sort((left, right) => right.weight - left.weight);
-  return best.weight > 0 ? best.kind : null;
-}
-
-function measureContentFeatures({ startIndex, endIndex, words, cues }, counters) {
+/** Counts enter as square roots, so that no single one dominates. */
+function measureContentFeatures({ startIndex, endIndex, cues }, counters) {
+  const sentenceRange = [startIndex - SENTENCE_RADIUS, endIndex + SENTENCE_RADIUS];
+  const topicRange = [startIndex - TOPIC_RADIUS, endIndex + TOPIC_RADIUS];
   return {
-    cueStrength: Math.sqrt(sumCueWeights(cues.filter((cue) => cue.kind in MOMENT_KINDS))),
-    segmentChangeTalk: Math.sqrt(counters.countChangeWords(...words[0].segmentRange)),
-    // What matters is taken up and developed in the words that follow it.
-    followUpChangeTalk: Math.sqrt(
-      counters.countChangeWords(endIndex, endIndex + FOLLOW_UP_WORD_COUNT),
-    ),
-    sessionProgress: startIndex / counters.wordCount,
+    cueStrength: Math.sqrt(sumCueWeights(cues)),
     smallTalkCount: cues.filter((cue) => cue.kind === 'smallTalk').length,
+    sessionProgress: startIndex / counters.wordCount,
+    // What matters tends to answer an open question, and is taken up in the words that follow.
+    precedingOpenQuestions: Math.sqrt(
+      counters.countOpenQuestions(startIndex - TURN_RADIUS, startIndex),
+    ),
+    followingChangeWords: Math.sqrt(counters.countChangeWords(endIndex, endIndex + TURN_RADIUS)),
+    surroundingChangeWords: Math.sqrt(counters.countChangeWords(...topicRange)),
+    stakeWords: Math.sqrt(counters.countStakeWords(...sentenceRange)),
+    statusQuoWords: Math.sqrt(counters.countStatusQuoWords(...sentenceRange)),
   };
 }
 
@@ -65,15 +65,12 @@ function measurePronounBalance(range, counters) {
 /** There are no speaker labels, so pronouns and replies are the only hint at whose turn it is. */
 function measureVoiceFeatures({ startIndex, endIndex, text, words, cues }, counters) {
   // A reframe is worth keeping whoever offers it, also as a question.
-  if (cues.some((cue) => cue.kind === 'reframe' && cue.isStrong)) {
-    return {
-      firstPersonBalance: MAX_PRONOUN_BALANCE,
-      segmentFirstPersonBalance: MAX_PRONOUN_BALANCE,
-    };
+  if (cues.some((cue) => cue.kind === 'reframe' && cue.weight === CUE_WEIGHTS.strong)) {
+    return { passageFirstPerson: MAX_PRONOUN_BALANCE, segmentFirstPerson: MAX_PRONOUN_BALANCE };
   }
   return {
-    firstPersonBalance: measurePronounBalance([startIndex, endIndex], counters),
-    segmentFirstPersonBalance: measurePronounBalance(words[0].segmentRange, counters),
+    passageFirstPerson: measurePronounBalance([startIndex, endIndex], counters),
+    segmentFirstPerson: measurePronounBalance(words[0].segmentRange, counters),
     secondPersonCount: counters.countSecondPerson(startIndex, endIndex),
     isQuestion: Number(text.endsWith('?')),
   };
@@ -98,19 +95,15 @@ function measureReadabilityFeatures(passage, counters) {
   };
 }
 
-export function measureFeatures(passage, counters) {
-  return {
+/** Returns the score of `passage` as a key moment: a weighted sum of its features. */
+export function scorePassage(passage, counters) {
+  const features = {
     ...measureContentFeatures(passage, counters),
     ...measureVoiceFeatures(passage, counters),
     ...measureReadabilityFeatures(passage, counters),
   };
-}
-
-/** Returns the `score` of `passage` as a key moment, and its `kind`. */
-export function scorePassage(passage, counters) {
-  const score = Object.entries(measureFeatures(passage, counters)).reduce(
+  return Object.entries(features).reduce(
     (sum, [feature, value]) => sum + FEATURE_WEIGHTS[feature] * value,
     0,
   );
-  return { score, kind: findKind(passage.cues) };
 }

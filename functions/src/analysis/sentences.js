@@ -8,6 +8,8 @@ const MIN_CLAUSE_WORD_COUNT = 4;
 const TERMINAL_PUNCTUATION = /[.!?…]["”']?$/;
 const ABBREVIATION = /^(dr|mr|mrs|ms|st|vs|a\.m|p\.m)\.$/i;
 
+export const HESITATION_WORDS = createWordSet('um uh er mm hmm');
+
 /** Words after which a sentence is incomplete. */
 export const DANGLING_WORDS =
   createWordSet(`a an the and but or because cause if when whenever while

@@ -1,15 +1,22 @@
 import { createWordSet } from '../../domain/phraseMatcher.js';
+import { HESITATION_WORDS } from './sentences.js';
 
 const FIRST_PERSON_WORDS = createWordSet('i im ive id ill me my myself');
 const SECOND_PERSON_WORDS = createWordSet('you youre youve youd youll your yourself');
 const BACKCHANNEL_WORDS = createWordSet('okay ok hmm mhm yeah yes alright');
-const HESITATION_WORDS = createWordSet('um uh er mm');
-/** The vocabulary of wishes, reasons, ability and plans. It clusters where the work happens. */
+/** The vocabulary of wishes, ability and plans. It clusters where the work happens. */
 const CHANGE_WORDS =
   createWordSet(`would could should id youd want wanna need able try trying change
   changes changing different better healthier important goal goals plan step steps help helpful start
   stop quit cut less ready willing confident concerned concern worried worry realize future hope
   hopefully priority confidence option idea ways`);
+/** What is at stake for the speaker. */
+const STAKE_WORDS = createWordSet(`health healthy healthier risk kids children daughter son money
+  trouble problem problems life job marriage future sick bad worse lose`);
+/** The vocabulary of leaving things as they are. */
+const STATUS_QUO_WORDS = createWordSet(
+  'enjoy enjoys fun relax relaxes relaxing party cant normal fine',
+);
 
 function isDisfluent(words, index) {
   const getToken = (offset) => words[index + offset]?.token;
@@ -18,7 +25,7 @@ function isDisfluent(words, index) {
     getToken(0) === getToken(-1) ||
     (getToken(0) === getToken(-2) && getToken(-1) === getToken(-3)) ||
     (getToken(-1) === 'you' && getToken(0) === 'know') ||
-    /[-—\]]$/.test(words[index].text) ||
+    /[-—\]]$|^like,$/.test(words[index].text) ||
     words[index].tokens[1] === getToken(0)
   );
 }
@@ -31,8 +38,15 @@ function createRangeCounter(words, isCounted) {
     totals[Math.min(endIndex, words.length)] - totals[Math.max(startIndex, 0)];
 }
 
-/** Returns functions that count each class of word in a range of the transcript's `words`. */
-export function createWordCounters(words) {
+/** Returns functions that count each class of word in a range of word indexes. */
+export function createWordCounters(sentences) {
+  const words = sentences.flatMap((sentence) => sentence.words);
+  const questionIndexes = new Set(
+    sentences
+      .flatMap((sentence) => sentence.cues)
+      .filter((cue) => cue.kind === 'openQuestion')
+      .map((cue) => cue.wordIndex),
+  );
   const createSetCounter = (set) => createRangeCounter(words, ({ token }) => set.has(token));
   return {
     wordCount: words.length,
@@ -43,6 +57,9 @@ export function createWordCounters(words) {
     ),
     countBackchannels: createSetCounter(BACKCHANNEL_WORDS),
     countChangeWords: createSetCounter(CHANGE_WORDS),
+    countStakeWords: createSetCounter(STAKE_WORDS),
+    countStatusQuoWords: createSetCounter(STATUS_QUO_WORDS),
+    countOpenQuestions: createRangeCounter(words, (word, index) => questionIndexes.has(index)),
     countDisfluencies: createRangeCounter(words, (word, index) => isDisfluent(words, index)),
   };
 }

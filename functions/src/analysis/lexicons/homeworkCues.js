@@ -23,15 +23,29 @@ export const ASSIGNMENT_PATTERNS = `
   can/could/would/will you, would/are you be? willing/open/able to, do you think you could/can,
   how would you feel about, how/what about you?, why dont/not you?, see if/whether you can, lets have you,
   i suggest/recommend that? you?, homework/task/assignment/experiment _? _? _? _? is/be to?,
-  youre going/gonna to?, youll, you could/can/might, please`;
+  you could/might, maybe _? _? you can, week you can,
+  you agreed to, agreed that? youll, lets try/practice/practise, id/i like/want you to do/try is to?, please`;
 
 /** Words that introduce a task that the speaker takes on. */
 export const COMMITMENT_PATTERNS = `
-  ill, i will, im/am going/gonna to?, i can/could, i plan/promise/commit/agree to, my plan/goal is to`;
+  ill, i will, i can/could, i plan/promise/commit/agree to, my plan/goal is to`;
+
+/** Words that introduce either a task or an ordinary plan. */
+export const INTENTION_PATTERNS = 'im/am going/gonna to?, i want to, i wanna';
+
+/** Phrases that a bare imperative can follow: "This week, write it down". */
+export const IMPERATIVE_LEAD_IN_PATTERNS = `
+  this/next/coming week/weekend, homework, experiment, next time/session, each/every day/morning/night/evening,
+  between now and then, between now and our/the? next _, before/until we _? meet/talk/speak again?, tomorrow, tonight, before bed`;
+
+/** Signs that a plan is asked for or welcomed. */
+export const AGREEMENT_PATTERNS = `
+  good/great/solid plan/idea/start/step/goal, sounds good/great/doable, deal, willing, commit, try, when will/could you,
+  what could/can/will/would you, one/small/first/next thing/step, let me know how, i can do that, ill do that`;
 
 /** A task that is called homework needs no other evidence. */
 export const HOMEWORK_PATTERNS = `
-  for/as/your/my/some homework, the homework is, your/an assignment/task/experiment,
+  for/as/your/some homework, the/my homework is, homework for/this, your/an assignment/task/experiment, try a/an _? experiment,
   between now and, between our? sessions, before/until/by our/the/your? next session/time/appointment/week,
   before/until we _? meet/talk/speak, before/until i see you, one thing to try, to try/practice/practise at home`;
 
@@ -40,7 +54,7 @@ export const FUTURE_TIME_PATTERNS = `
   this/next/coming week/weekend/month/evening, over/during/for the _? _? _? week/weeks/weekend/days,
   tomorrow, tonight, each/every day/morning/night/evening/time, daily, once/twice/times a/this day/week,
   monday/tuesday/wednesday/thursday/friday/saturday/sunday, before bed, next time you/i/it/he/she/that,
-  by the end of, in/within the? next? _ days/weeks, by the _ of`;
+  by the end of, by january/february/march/april/may/june/july/august/september/october/november/december, in/within the? next? _ days/weeks, by the _ of`;
 
 /** Activities that are homework even with no time attached, when they are assigned. */
 export const EXERCISE_PATTERNS = `
@@ -49,10 +63,11 @@ export const EXERCISE_PATTERNS = `
 
 /** Signs that an action is in the session, administrative, past or hypothetical. */
 export const EXCLUSION_PATTERNS = `
-  right now/here, for a moment/second, close your eyes, tell/give/show/walk me, say/talk more, a bit/little more about,
-  see/send/email/text/call/give/let/bill/charge/meet/get/tell/ask you, with/for/to you, have/take a seat, on a scale,
-  last week/time/session/night, yesterday, used to, i/you/he/she/we said/told/asked/thought, supposed to, i wish,
-  i doubt, i dont think/know, not sure, no homework, forgot, didnt, talk/think about that/this/it,
+  right now/here, for a moment/second, close your eyes, tell/give/show/walk/call/text/email me, have/get _? _? beer/beers/drinks/drunk/cigarette*,
+  move/book/schedule/cancel our/another/the/your next? session, another appointment, say/talk more, a bit/little more about,
+  see/send/email/text/call/give/bill/charge/meet/get/tell you, talk/speak/check in? with/to you, have/take a seat, on a scale,
+  last week/time/session/night i/you/we, used to, i/you/he/she/we said/told/asked/thought _? _? ill/id/im/to/could/would/can, supposed to, i wish,
+  i doubt, i dont think/know, not sure, no homework, do/did/doing my/your/his/her/their homework, forgot, talk/think about that/this/it,
   appointment with me, our next? appointment, reschedul*, invoice, copay, insurance, payment, front desk, same time`;
 
 export const REFUSAL_PATTERNS = `
