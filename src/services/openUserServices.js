@@ -1,3 +1,4 @@
+import { createAppointments } from './appointments/createAppointments.js';
 import { openCoreServices } from './openCoreServices.js';
 import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
@@ -8,6 +9,8 @@ import { openLocalRecordings } from './recording/openLocalRecordings.js';
  * `start()` and `stop()` for background work, and `erase()` for data outside the local store.
  */
 const FEATURE_FACTORIES = {
+  appointments: createAppointments,
+
   // Recording and sessions
   localRecordings: openLocalRecordings,
   recording: createRecording,
