@@ -25,6 +25,16 @@ function createPlugins() {
     'expo-apple-authentication',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      {
+        microphonePermission:
+          'Afterword uses the microphone when you record a session or speak a reflection.',
+        enableBackgroundRecording: true,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    resolvePath('plugins/withBackupExclusion.cjs'),
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [

@@ -5,6 +5,7 @@ import { AppRoot } from '../src/components/shell/AppRoot.js';
 import { openServices } from '../src/services/openServices.js';
 import { exposeDevTools } from './app/devTools.js';
 import { DevMenu } from './menu/DevMenu.js';
+import { playSampleInPreview } from './sample/playSampleInPreview.js';
 
 // The phone's adapters load native modules, so the browser must never evaluate them.
 const { adapters, admin } =
@@ -15,6 +16,7 @@ const routes = require.context('../app');
 
 async function getServices() {
   const services = await openServices(adapters);
+  if (Platform.OS === 'web') await playSampleInPreview(services);
   exposeDevTools({ services, admin });
   return services;
 }

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenNotice } from '../../hooks/useScreenNotice.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 
@@ -14,6 +15,7 @@ export function useBottomPadding(isTab) {
 /** The background and fixed header of every screen. Its content shrinks above the keyboard. */
 export function ScreenFrame({ header, isTab = false, children }) {
   const { colors } = useTheme();
+  const notice = useScreenNotice();
   const insets = useSafeAreaInsets();
   return (
     <LinearGradient
@@ -27,6 +29,7 @@ export function ScreenFrame({ header, isTab = false, children }) {
         enabled={!isTab}
         style={[styles.fill, { paddingTop: insets.top + SPACING.sm }]}
       >
+        {notice}
         {header && <View style={styles.header}>{header}</View>}
         {children}
       </KeyboardAvoidingView>
