@@ -1,4 +1,5 @@
 import { appState } from './appState.js';
+import { audioPlayer } from './audioPlayer.js';
 import { backButton } from './backButton.js';
 import { clock } from './clock.js';
 import { createBilling } from './createBilling.js';
@@ -19,6 +20,7 @@ import { secretStore } from './secretStore.js';
 export function createDeviceAdapters() {
   return {
     appState,
+    audioPlayer,
     backButton,
     billing: createBilling(),
     clock,

@@ -1,7 +1,11 @@
 import { createAppointments } from './appointments/createAppointments.js';
 import { openCoreServices } from './openCoreServices.js';
+import { createPlayback } from './playback/createPlayback.js';
 import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
+import { createSessions } from './sessions/createSessions.js';
+import { createTranscripts } from './sessions/createTranscripts.js';
+import { createUploadQueue } from './upload/createUploadQueue.js';
 
 /**
  * The features of a signed-in user, in dependency order. Each factory receives the adapters, the
@@ -14,6 +18,10 @@ const FEATURE_FACTORIES = {
   // Recording and sessions
   localRecordings: openLocalRecordings,
   recording: createRecording,
+  transcripts: createTranscripts,
+  uploads: createUploadQueue,
+  playback: createPlayback,
+  sessions: createSessions,
 
   // Subscription
 

@@ -1,6 +1,8 @@
+import { createFakeAudioPlayer } from './audioPlayer.js';
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
 import { createFakeBilling } from './createFakeBilling.js';
+import { createFakeIdentityProviders } from './identityProviders.js';
 import { createFakeKeyValueStore, createFakeSecretStore } from './storage.js';
 import {
   createFakeAppState,
@@ -20,6 +22,7 @@ export function createFakeDevice() {
   const fileSystem = createFakeFileSystem();
   return {
     appState: createFakeAppState(),
+    audioPlayer: createFakeAudioPlayer(),
     backButton: createFakeBackButton(),
     billing: createFakeBilling(),
     clock: createFakeClock(),
@@ -28,6 +31,8 @@ export function createFakeDevice() {
     fileSystem,
     hapticsEngine: createFakeHapticsEngine(),
     keepAwake: createFakeKeepAwake(),
+    identityProviders: createFakeIdentityProviders(),
+    supportEmail: 'support@example.com',
     keyValueStore: createFakeKeyValueStore(),
     linking: createFakeLinking(),
     locale: createFakeLocale(),
