@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMicrophoneAction } from '../../hooks/recording/useMicrophoneAction.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSessionTitles } from '../../hooks/useSessionTitles.js';
+import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { ScreenFrame, ScreenHeader } from '../ui/index.js';
