@@ -46,7 +46,7 @@ export function LevelMeter({ isLive, height }) {
   }, [isLive, isFocused, intervalMs, recording, appState]);
 
   return (
-    <View aria-hidden testID="level-meter">
+    <View aria-hidden>
       <Svg width="100%" height={height} viewBox={`0 0 ${BAR_COUNT * BAR_PITCH} ${height}`}>
         <Path
           d={buildBarsPath(levels, height)}
