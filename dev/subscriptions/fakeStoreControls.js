@@ -1,14 +1,10 @@
-import { FREE_ALLOWANCE_SEC } from 'afterword-functions/domain/limits';
 import { getFakeStorePath } from '../../test/fakes/fakePurchases.js';
 
 const OWNED_STATUSES = ['active', 'cancelled', 'gracePeriod'];
 
 // Each control takes the signed-in user's `services` and the emulator `admin`.
 
-export async function setFreeSecondsUsed(
-  { services, admin },
-  freeSecondsUsed = FREE_ALLOWANCE_SEC,
-) {
+export async function setFreeSecondsUsed({ services, admin }, freeSecondsUsed) {
   await admin.writeRecords(services.uid, 'profile', [{ freeSecondsUsed }]);
   await services.sync.pull(['profile']);
 }

@@ -11,7 +11,7 @@ export function PlanCard() {
   return (
     <HeroCard
       aria-label={`${name}, ${detail}`}
-      onPress={() => router.push('/plan')}
+      onPress={() => router.push('/settings/plan')}
       style={styles.card}
     >
       <View style={styles.text}>

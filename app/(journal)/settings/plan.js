@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AllowanceCard } from '../../src/components/subscription/AllowanceCard.js';
-import { BillingDetails } from '../../src/components/subscription/BillingDetails.js';
-import { PaymentProblemNotice } from '../../src/components/subscription/PaymentProblemNotice.js';
-import { PlanHero } from '../../src/components/subscription/PlanHero.js';
-import { Button, Screen, ScreenHeader, Text } from '../../src/components/ui/index.js';
-import { usePlan } from '../../src/hooks/usePlan.js';
-import { useServices } from '../../src/hooks/useServices.js';
+import { AllowanceCard } from '../../../src/components/subscription/AllowanceCard.js';
+import { BillingDetails } from '../../../src/components/subscription/BillingDetails.js';
+import { PaymentProblemNotice } from '../../../src/components/subscription/PaymentProblemNotice.js';
+import { PlanHero } from '../../../src/components/subscription/PlanHero.js';
+import { Button, Screen, ScreenHeader, Text } from '../../../src/components/ui/index.js';
+import { usePlan } from '../../../src/hooks/usePlan.js';
+import { useServices } from '../../../src/hooks/useServices.js';
 
 export default function PlanRoute() {
   const { t } = useTranslation();
