@@ -4,6 +4,8 @@ import { connectAdmin } from './src/firestore/connectAdmin.js';
 import { createProcessingFunctions } from './src/processing/createProcessingFunctions.js';
 import { extractiveAnalyzer } from './src/processing/extractiveAnalyzer.js';
 import { createProfileFunctions } from './src/profile/createProfileFunctions.js';
+import { createMailer } from './src/signIn/createMailer.js';
+import { createSignInFunctions } from './src/signIn/createSignInFunctions.js';
 import { createAppStoreClient } from './src/subscriptions/createAppStoreClient.js';
 import { createPlans } from './src/subscriptions/createPlans.js';
 import { createPlayStoreClient } from './src/subscriptions/createPlayStoreClient.js';
@@ -13,6 +15,19 @@ import { createMoonshineTranscriber } from './src/transcription/createMoonshineT
 import { loadRecognizer } from './src/transcription/moonshineModel.js';
 
 const admin = connectAdmin();
+
+const smtpUrl = defineSecret('SMTP_URL');
+const mailFrom = defineString('MAIL_FROM');
+const signInHashKey = defineSecret('SIGN_IN_HASH_KEY');
+
+export const { requestSignInCode, verifySignInCode } = createSignInFunctions({
+  ...admin,
+  mailer: createMailer({
+    getSettings: () => ({ smtpUrl: smtpUrl.value(), from: mailFrom.value(), requiresTls: true }),
+  }),
+  getHashKey: () => signInHashKey.value(),
+  secrets: [smtpUrl, signInHashKey],
+});
 
 export const { createProfile } = createProfileFunctions(admin);
 

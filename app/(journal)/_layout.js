@@ -8,20 +8,19 @@ import { useServices } from '../../src/hooks/useServices.js';
 /** A deep link opens above the tabs, so Back leads to Home. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const RECORDING_BAR = <RecordingBar />;
+
 function JournalStack() {
   useSignInRedirect();
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <ScreenNoticeContext value={RECORDING_BAR}>
+      <Stack screenOptions={useStackOptions()} />
+    </ScreenNoticeContext>
+  );
 }
-const RECORDING_BAR = <RecordingBar />;
 
 export default function JournalLayout() {
   const { user } = useServices();
   // The route outlives a sign-out by one render, in which the user's services are already gone.
   return user ? <JournalStack /> : null;
-  if (!user) return null;
-  return (
-    <ScreenNoticeContext value={RECORDING_BAR}>
-      <Stack screenOptions={screenOptions} />
-    </ScreenNoticeContext>
-  );
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { createDeviceAdapters } from '../../src/platform/createDeviceAdapters.js';
 import { createAuthPersistence } from '../../src/platform/firebase/createAuthPersistence.js';
+import { createFakeIdentityProviders } from '../../test/fakes/identityProviders.js';
 import { createFakeClock, createFakeNetwork } from '../../test/fakes/system.js';
 import { connectEmulators } from '../connectEmulators.js';
 import { connectEmulatorAdmin } from '../emulatorAdmin.js';
@@ -17,6 +18,8 @@ export function createPhoneSetup() {
       ...device,
       ...connectEmulators({ network, host, persistence }),
       clock: createFakeClock(),
+      identityProviders: createFakeIdentityProviders(),
+      supportEmail: 'support@example.com',
       network,
     },
     admin: connectEmulatorAdmin(host),

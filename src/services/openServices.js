@@ -1,4 +1,5 @@
 import { createAccount } from './account/createAccount.js';
+import { createSignIn } from './account/createSignIn.js';
 import { createHaptics } from './createHaptics.js';
 import { openUserServices } from './openUserServices.js';
 import { createLocalStore } from './storage/createLocalStore.js';
@@ -16,7 +17,8 @@ export async function openServices(adapters) {
     openUserServices: (options) => openUserServices({ ...options, adapters }),
   });
   const haptics = createHaptics({ ...adapters, account });
-  const services = { ...adapters, deviceStore, preferences, account, haptics };
+  const signIn = createSignIn({ ...adapters, account });
+  const services = { ...adapters, deviceStore, preferences, account, signIn, haptics };
 
   await account.restore();
   return services;

@@ -15,6 +15,7 @@ export { ListGroup } from './ListGroup.js';
 export { ListRow } from './ListRow.js';
 export { ListScreen } from './ListScreen.js';
 export { MoodFace } from './MoodFace.js';
+export { PageIntro } from './PageIntro.js';
 export { ProgressBar } from './ProgressBar.js';
 export { RadioRow } from './RadioRow.js';
 export { Screen } from './Screen.js';

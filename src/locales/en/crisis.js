@@ -1,5 +1,5 @@
 export const crisis = {
-  title: 'You don’t have to be alone with this',
+  title: 'You don’t have to\nbe alone with this',
   subtitle: 'Someone is there to listen, any time.',
   lineNames: {
     US: '988 Suicide & Crisis Lifeline',
@@ -33,6 +33,7 @@ export const crisis = {
     other: 'Somewhere else',
   },
   change: 'Change',
+  chooseCountry: 'Where are you?',
   disclaimer: 'Afterword is a journal. It does not replace therapy, treatment or emergency care.',
   card: {
     title: 'That sounds like a lot to carry',

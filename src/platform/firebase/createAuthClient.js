@@ -1,4 +1,12 @@
-import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import {
+  GoogleAuthProvider,
+  OAuthProvider,
+  signInWithCredential,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+  updatePassword,
+} from 'firebase/auth';
 import pTimeout from 'p-timeout';
 import {
   createTimeoutError,
@@ -16,6 +24,10 @@ const STATUS_BY_AUTH_CODE = {
   'auth/user-token-expired': 401,
   'auth/wrong-password': 401,
   'auth/too-many-requests': 429,
+  'auth/account-exists-with-different-credential': 400,
+  'auth/password-does-not-meet-requirements': 400,
+  'auth/requires-recent-login': 400,
+  'auth/weak-password': 400,
 };
 
 async function runRequest(request) {
@@ -43,12 +55,27 @@ export function createAuthClient(auth) {
     throw new RequestError({ status: 401, code: 'signed-out', message });
   }
 
+  function signInWithProvider(credential) {
+    return runRequest(async () => toUser(await signInWithCredential(auth, credential)));
+  }
+
   return {
     getIdToken: (uid, { shouldRefresh = false } = {}) =>
       runRequest(async () => (await getCurrentUser(uid)).getIdToken(shouldRefresh)),
 
     signInWithPassword: (email, password) =>
       runRequest(async () => toUser(await signInWithEmailAndPassword(auth, email, password))),
+
+    signInWithToken: (customToken) =>
+      runRequest(async () => toUser(await signInWithCustomToken(auth, customToken))),
+
+    signInWithApple: ({ idToken, rawNonce }) =>
+      signInWithProvider(new OAuthProvider('apple.com').credential({ idToken, rawNonce })),
+
+    signInWithGoogle: ({ idToken }) => signInWithProvider(GoogleAuthProvider.credential(idToken)),
+
+    setPassword: (uid, password) =>
+      runRequest(async () => updatePassword(await getCurrentUser(uid), password)),
 
     signOut: () => signOut(auth),
   };

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics.js';
+import { Text } from './Text.js';
+
+/** The title and first sentence of a screen. */
+export function PageIntro({ title, message, align }) {
+  return (
+    <View style={styles.intro}>
+      <Text variant="title" align={align}>
+        {title}
+      </Text>
+      {message && (
+        <Text color="textSecondary" align={align}>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: SPACING.sm, marginBottom: SPACING.sm },
+});
