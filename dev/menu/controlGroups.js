@@ -1,9 +1,11 @@
 import { DEVICE_CONTROLS, TEST_LOGIN_CONTROLS } from './coreControls.js';
 import { RECORDING_CONTROLS } from './recordingControls.js';
+import { PROCESSING_CONTROLS } from './sessionsControls.js';
 
 /** Each control is `{ label, run({ services, admin }) }`. */
 export const CONTROL_GROUPS = [
   { title: 'Test logins', controls: TEST_LOGIN_CONTROLS },
   { title: 'Device', controls: DEVICE_CONTROLS },
   { title: 'Recording', controls: RECORDING_CONTROLS },
+  { title: 'Processing', controls: PROCESSING_CONTROLS },
 ];
