@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { createDeviceAdapters } from '../../src/platform/createDeviceAdapters.js';
 import { createAuthPersistence } from '../../src/platform/firebase/createAuthPersistence.js';
+import { createFakeBilling } from '../../test/fakes/createFakeBilling.js';
 import { createFakeIdentityProviders } from '../../test/fakes/identityProviders.js';
 import { createFakeClock, createFakeNetwork } from '../../test/fakes/system.js';
 import { connectEmulators } from '../connectEmulators.js';
@@ -17,6 +18,7 @@ export function createPhoneSetup() {
     adapters: {
       ...device,
       ...connectEmulators({ network, host, persistence }),
+      billing: createFakeBilling({ store: device.billing.store }),
       clock: createFakeClock(),
       identityProviders: createFakeIdentityProviders(),
       supportEmail: 'support@example.com',

@@ -1,6 +1,7 @@
 import { DEVICE_CONTROLS, TEST_LOGIN_CONTROLS } from './coreControls.js';
 import { RECORDING_CONTROLS } from './recordingControls.js';
 import { PROCESSING_CONTROLS } from './sessionsControls.js';
+import { PLAN_CONTROLS, STORE_CONTROLS } from './subscriptionControls.js';
 
 /** Each control is `{ label, run({ services, admin }) }`. */
 export const CONTROL_GROUPS = [
@@ -8,4 +9,6 @@ export const CONTROL_GROUPS = [
   { title: 'Device', controls: DEVICE_CONTROLS },
   { title: 'Recording', controls: RECORDING_CONTROLS },
   { title: 'Processing', controls: PROCESSING_CONTROLS },
+  { title: 'Plan', controls: PLAN_CONTROLS },
+  { title: 'Store', controls: STORE_CONTROLS },
 ];

@@ -5,6 +5,8 @@ import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
 import { createSessions } from './sessions/createSessions.js';
 import { createTranscripts } from './sessions/createTranscripts.js';
+import { createCheckout } from './subscription/createCheckout.js';
+import { createSubscription } from './subscription/createSubscription.js';
 import { createUploadQueue } from './upload/createUploadQueue.js';
 
 /**
@@ -24,6 +26,8 @@ const FEATURE_FACTORIES = {
   sessions: createSessions,
 
   // Subscription
+  subscription: createSubscription,
+  checkout: createCheckout,
 
   // Journal
 
