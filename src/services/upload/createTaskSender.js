@@ -8,7 +8,7 @@ const INVALID_AUDIO_STATUSES = [400, 413];
  * `state` is one of transcribeChunk's states, or `created`, `uploaded`, `rejected`, `finished`,
  * `analyzed`, `refused` (the allowance is spent) or `deleted`.
  */
-export function createTaskSender({ api, localRecordings, logger, getNextAppointmentDate }) {
+export function createTaskSender({ api, localRecordings, appointments, logger }) {
   async function createSession({ sessionId }) {
     const { recordedAt, appointmentId } = localRecordings.get(sessionId);
     const params = { sessionId, recordedAt, appointmentId, consent: true };
@@ -42,7 +42,7 @@ export function createTaskSender({ api, localRecordings, logger, getNextAppointm
 
   async function finishSession({ sessionId }) {
     const { chunkCount, markerOffsetsSec, recordedAt } = localRecordings.get(sessionId);
-    const nextAppointmentDate = await getNextAppointmentDate(recordedAt);
+    const nextAppointmentDate = await appointments.findFollowingDate(recordedAt);
     const params = { sessionId, chunkCount, markerOffsetsSec, nextAppointmentDate };
     return { state: 'finished', ...(await api.call('finishSession', params)) };
   }

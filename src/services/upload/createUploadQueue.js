@@ -19,16 +19,12 @@ export async function createUploadQueue(dependencies) {
   const { api, records, localRecordings, localStore, getProfile } = dependencies;
   const { network, appState, accountStore, logger } = dependencies;
   const uploadStates = await openUploadStates(localStore);
-  const sendTask = createTaskSender({ ...dependencies, getNextAppointmentDate });
+  const sendTask = createTaskSender(dependencies);
   const saveResult = createResultSaver({ ...dependencies, uploadStates });
   const scheduler = createTaskScheduler({ listTasks: listRunnableTasks, runTask, onError });
   const runExclusively = pLimit(1);
   let unsubscribers = [];
   let isStopped = false;
-
-  async function getNextAppointmentDate() {
-    return null;
-  }
 
   function listIncompleteRecordings() {
     return localRecordings.store
