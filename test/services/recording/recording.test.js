@@ -115,15 +115,17 @@ describe('storage', () => {
 
   test('a part that a power loss corrupted is read again from the capture file', async () => {
     const device = await beginRecording();
+    await device.recordAndTick(70);
     await device.recordAndTick(10);
-    await device.recordAndTick(10);
-    const [firstPartPath] = device.fileSystem.listPaths('document/Recordings');
+    const [firstPartPath] = device.fileSystem.listPaths(
+      `document/Recordings/user/${device.sessionId}/parts`,
+    );
     device.fileSystem.writeBytes(firstPartPath, new Uint8Array(100));
 
     await device.launch();
     await device.recording.finish();
 
-    expect(await device.getChunkDurations()).toEqual([20]);
+    expect(await device.getChunkDurations()).toEqual([60, 20]);
   });
 
   test('discarding an open recording stops the recorder and removes every file', async () => {
