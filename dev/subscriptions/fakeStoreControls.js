@@ -28,9 +28,13 @@ export async function addPurchaseOfOtherAccount({ services, admin }) {
   services.billing.grantPurchase({ accountToken, isNewPhone: true });
 }
 
-/** Changes the status of the user's purchases in the store, and has the server check it. */
+/** Changes the status of the user's purchase in the store, buying one first if there is none. */
 export async function setSubscriptionStatus(context, status) {
-  const { billing, subscription } = context.services;
+  const { billing, subscription, getProfile } = context.services;
+  if (!getProfile().subscription) {
+    const accountToken = getProfile().billingAccountToken;
+    await subscription.verifyPurchase(billing.grantPurchase({ accountToken }));
+  }
   await writeStoreAccount(context, { status, changedAtMs: Date.now() });
   if (!OWNED_STATUSES.includes(status)) billing.revokePurchase();
   await subscription.refreshPlan();
