@@ -1,10 +1,13 @@
 import {
   DISTRESS_PATTERNS,
-  EXPLICIT_PATTERNS,
   HARMLESS_PATTERNS,
   INDIRECT_PATTERNS,
   LOW_MOOD_PATTERNS,
-} from './lexicons/selfHarmPatterns.js';
+} from './lexicons/contextualSelfHarmPatterns.js';
+import {
+  EXPLICIT_PATTERNS,
+  NO_WILL_TO_LIVE_PATTERNS,
+} from './lexicons/explicitSelfHarmPatterns.js';
 import { createPhraseMatcher, createWordSet, SENTENCE_END, splitWords } from './phraseMatcher.js';
 
 // Text matches when the distinct cues within one window weigh at least EXPLICIT_WEIGHT.
@@ -30,15 +33,31 @@ const QUESTION_WORDS = createWordSet('you any');
 const DENIAL_WORDS = createWordSet('no nope never none');
 const CONTRAST_WORDS = createWordSet('but though although except');
 
-const findPhrases = createPhraseMatcher([
+// In order of precedence. Each has its own matcher, so that a weak phrase cannot consume the first
+// words of a strong one: "what's the point" and "point of living".
+const MATCHERS = [
+  { weight: 0, patterns: HARMLESS_PATTERNS },
+  { weight: EXPLICIT_WEIGHT, patterns: NO_WILL_TO_LIVE_PATTERNS, isNegativeInForm: true },
   { weight: EXPLICIT_WEIGHT, patterns: EXPLICIT_PATTERNS },
   { weight: INDIRECT_WEIGHT, patterns: INDIRECT_PATTERNS },
   { weight: 1, patterns: DISTRESS_PATTERNS },
   { weight: 0.4, patterns: LOW_MOOD_PATTERNS },
-  { weight: 0, patterns: HARMLESS_PATTERNS },
-]);
+].map((lexicon) => createPhraseMatcher([lexicon]));
 
-function isNegated(words, { startIndex }) {
+/** Returns the phrases of all matchers in text order. Of two that overlap, the earlier matcher's is kept. */
+function findPhrases(words) {
+  const isMatched = words.map(() => false);
+  const phrases = [];
+  for (const phrase of MATCHERS.flatMap((findMatches) => findMatches(words))) {
+    if (isMatched.slice(phrase.startIndex, phrase.endIndex).includes(true)) continue;
+    isMatched.fill(true, phrase.startIndex, phrase.endIndex);
+    phrases.push(phrase);
+  }
+  return phrases.sort((left, right) => left.startIndex - right.startIndex);
+}
+
+function isNegated(words, { label, startIndex }) {
+  if (label.isNegativeInForm) return false;
   let index = startIndex - 1;
   while (NEGATION_SCOPE_WORDS.has(words[index])) index -= 1;
   return NEGATION_WORDS.has(words[index]) && !URGE_WORDS.has(words[index - 1]);
@@ -65,7 +84,7 @@ function continuesDenial(words, phrase, previousCue) {
 }
 
 function findCues(text) {
-  const words = splitWords(text).filter((word) => !FILLER_WORDS.has(word));
+  const words = splitWords(`${text}.`).filter((word) => !FILLER_WORDS.has(word));
   const cues = [];
   for (const phrase of findPhrases(words)) {
     const { label, startIndex, endIndex } = phrase;

@@ -23,13 +23,13 @@ export const THEME_IDS = Object.keys(THEMES);
 
 const TIER_WEIGHTS = { strong: 3, medium: 1.5, weak: 0.5 };
 const MAX_THEME_COUNT = 6;
-const MIN_SCORE = 1;
+const MIN_SCORE = 0.75;
 // People tend to name their subject first.
 const OPENING_WORD_COUNT = 15;
 const OPENING_FACTOR = 2;
 const MIN_SHARE_OF_BEST_SCORE = 0.1;
 /** Passing mentions add up in a long text, so its minimum score is √wordCount times this. */
-const MIN_SCORE_PER_ROOT_WORD = 0.1;
+const MIN_SCORE_PER_ROOT_WORD = 0.14;
 
 const findPhrases = createPhraseMatcher([
   ...Object.entries(DETECTABLE_THEMES).flatMap(([themeId, theme]) =>
@@ -60,18 +60,15 @@ function scoreThemes(words) {
 /** Returns up to six themes of `text` as `[{ themeId, score }]`, best first. */
 export function detectThemes(text) {
   const words = splitWords(text);
-  const minScore = Math.sqrt(words.length) * MIN_SCORE_PER_ROOT_WORD;
   const themes = scoreThemes(words).sort((left, right) => right.score - left.score);
+  if (themes.length === 0 || themes[0].score < MIN_SCORE) return [];
+  const minScore = Math.max(
+    MIN_SCORE,
+    themes[0].score * MIN_SHARE_OF_BEST_SCORE,
+    Math.sqrt(words.length) * MIN_SCORE_PER_ROOT_WORD,
+  );
   return themes
-    .filter(
-      ({ score }) =>
-        score >=
-        Math.max(
-          MIN_SCORE,
-          Math.min(minScore, themes[0].score),
-          themes[0].score * MIN_SHARE_OF_BEST_SCORE,
-        ),
-    )
+    .filter(({ score }, index) => index === 0 || score >= minScore)
     .slice(0, MAX_THEME_COUNT);
 }
 

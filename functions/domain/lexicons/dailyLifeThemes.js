@@ -67,7 +67,7 @@ export const DAILY_LIFE_THEMES = {
     colorIndex: 4,
     strong: `habit/habits, my/the/this/same/old pattern/patterns, my/your behavio*, screen time, doomscroll*`,
     medium: `routine*, cant stop, compuls*, impuls*, scrolling, behavio*, urge/urges, self control/sabotag*,
-      how can/do i stop/change, i _? lie/lying/steal, video games, binge/binging, hoard*, nail biting,
+      how can/do i stop/change, i _? lie/lying to/about, i _? steal, video games, binge/binging, hoard*, nail biting,
       bite/biting/pick/picking my nails/skin, out of control, lies/liar`,
     weak: `pattern*, social media, keep doing, cycle, obsess*, lying`,
   },

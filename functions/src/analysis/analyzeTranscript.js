@@ -51,7 +51,7 @@ export function analyzeTranscript({
     })),
     themes,
     homework: findHomework({ sentences, recordedDate, nextAppointmentDate }),
-    prompts: createPrompts({ themeIds, keyMoments, usedPromptIds }),
+    prompts: createPrompts({ themes, keyMoments, usedPromptIds }),
     hasSelfHarmLanguage: detectSelfHarmLanguage(text),
   };
 }

@@ -1,4 +1,4 @@
-import { parseDate } from 'chrono-node/en';
+import { parseDate } from 'chrono-node';
 import { addLocalDays, getWeekday } from '../../domain/localDates.js';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];

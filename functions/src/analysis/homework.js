@@ -39,7 +39,7 @@ const hasRefusal = createCueTest(REFUSAL_PATTERNS);
 
 /** In speech without punctuation, "this week" may have ended up in the preceding clause. */
 function addCarriedWords(span, previous) {
-  if (!previous || /[.!?]$/.test(previous.text)) return span;
+  if (!previous || /[.!?]$/.test(previous.text) || span.words[0].pauseSec > 0) return span;
   return createSpan([...previous.words.slice(-CARRIED_WORD_COUNT), ...span.words]);
 }
 

@@ -16,8 +16,9 @@ const SAME_KIND_PENALTY = 0.25;
 /** Two moments are nearby when less than this share of the session lies between them. */
 const NEARBY_SESSION_SHARE = 0.04;
 /** The score that each successive moment needs, so a thin session gives fewer. */
-const MIN_SCORES = [4, 4, 4, 5, 5, 9, 9, 9];
-const MAX_QUOTABLE_DISFLUENCY_COUNT = 1;
+const MIN_SCORES = [2, 2, 2, 5, 5, 11, 11, 11];
+/** A passage with only weak cues needs strong support from its context. */
+const MIN_SCORE_WITHOUT_KIND = 8;
 const MAX_QUOTABLE_WORD_COUNT = 30;
 
 // A marker is tapped after something was said, so the search reaches mostly backwards.
@@ -59,7 +60,8 @@ function pickMarkedPassages(passages, markerOffsetsSec) {
 
 function isCandidate(passage) {
   return (
-    sumCueWeights(passage.cues) > 0 &&
+    (passage.kind !== null ||
+      (sumCueWeights(passage.cues) > 0 && passage.score >= MIN_SCORE_WITHOUT_KIND)) &&
     !passage.isSensitive &&
     passage.words.length >= MIN_WORD_COUNT &&
     !passage.cues.some((cue) => cue.kind === 'logistics')
@@ -115,7 +117,7 @@ function isQuotable(passage) {
     passage.cues.some(
       ({ kind, weight }) => kind === passage.kind && weight === CUE_WEIGHTS.strong,
     ) &&
-    passage.disfluencyCount <= MAX_QUOTABLE_DISFLUENCY_COUNT &&
+    passage.disfluencyCount === 0 &&
     passage.words.length <= MAX_QUOTABLE_WORD_COUNT
   );
 }

@@ -3,7 +3,8 @@ import { createSpan, DANGLING_WORDS } from './sentences.js';
 
 const MAX_SENTENCE_COUNT = 4;
 const MAX_WORD_COUNT = 45;
-const MAX_GAP_SEC = 4;
+/** After a longer pause, the next sentence is probably the other person's. */
+const MAX_GAP_SEC = 0.7;
 
 const LEADING_FILLERS = createWordSet(`um uh er mm hmm mhm oh yeah yes okay ok well so and but right
   like alright anyway`);
@@ -17,7 +18,10 @@ function isFillerPair(first, second) {
 
 function trimStart(words) {
   const [first, second, third] = words;
-  if (first && (first.token === '' || LEADING_FILLERS.has(first.token))) {
+  if (
+    first &&
+    (first.token === '' || first.text.startsWith('[') || LEADING_FILLERS.has(first.token))
+  ) {
     return trimStart(words.slice(1));
   }
   const isAside =
@@ -35,7 +39,8 @@ function trimEnd(words) {
 
 function isComplete(words) {
   const last = words.at(-1);
-  if (/[-—]$/.test(last.text)) return false;
+  const quoteMarkCount = words.flatMap(({ text }) => text.match(/["“”]/g) ?? []).length;
+  if (/[-—]$/.test(last.text) || quoteMarkCount % 2 === 1) return false;
   return /[.!?]["”]?$/.test(last.text) || !DANGLING_WORDS.has(last.token);
 }
 

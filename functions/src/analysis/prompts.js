@@ -5,6 +5,8 @@ import { RELATIONSHIP_PROMPTS } from './promptBank/relationshipPrompts.js';
 import { SUBJECT_PROMPTS } from './promptBank/subjectPrompts.js';
 
 const PROMPT_COUNT = 3;
+/** A prompt on a subject that only came up in passing would read as a mistake. */
+const MIN_SHARE_OF_BEST_SCORE = 0.4;
 const THEME_PROMPTS = { ...INNER_LIFE_PROMPTS, ...RELATIONSHIP_PROMPTS, ...DAILY_LIFE_PROMPTS };
 
 function listThemePrompts(themeId) {
@@ -38,7 +40,10 @@ function pickLeastRecentlyUsed(prompts, usedPromptIds) {
  * Returns three prompts as `[{ bankPromptId, themeId, text }]`: one on a quote where a moment is
  * fit to quote, and the rest on the leading themes in turn.
  */
-export function createPrompts({ themeIds, keyMoments, usedPromptIds }) {
+export function createPrompts({ themes, keyMoments, usedPromptIds }) {
+  const themeIds = themes
+    .filter(({ score }) => score >= themes[0].score * MIN_SHARE_OF_BEST_SCORE)
+    .map(({ themeId }) => themeId);
   const quotePrompt = keyMoments
     .filter((moment) => moment.isQuotable)
     .flatMap((moment) => listQuotePrompts(moment, themeIds[0]))

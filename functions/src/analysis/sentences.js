@@ -10,13 +10,19 @@ const ABBREVIATION = /^(dr|mr|mrs|ms|st|vs|a\.m|p\.m)\.$/i;
 
 export const HESITATION_WORDS = createWordSet('um uh er mm hmm');
 
-/** Words after which a sentence is incomplete. */
-export const DANGLING_WORDS =
-  createWordSet(`a an the and but or because cause if when whenever while
-  that which who what how why where whether than as to of for with from at in into about my your his
-  our their i im ive id ill youre is was are were am be been have has had would could should will can
-  gonna wanna very really just maybe like think thought guess feel felt wish hope realize realized
-  realised noticed said say says until unless since before after every he she we they`);
+/** Words that never end a sentence, so a pause after one is a hesitation. */
+const NON_FINAL_WORDS =
+  createWordSet(`a an the and but or because cause if when whenever while which
+  whether than my your our their i im ive id ill youre very until unless every he she we they`);
+
+/** Words after which a sentence is probably incomplete. */
+export const DANGLING_WORDS = new Set([
+  ...NON_FINAL_WORDS,
+  ...createWordSet(`that who what how why where as to of for with from at in into about his is was
+    are were am be been have has had would could should will can gonna wanna really just maybe like
+    think thought guess feel felt wish hope realize realized realised noticed said say says since
+    before after`),
+]);
 
 const SUBJECT_WORDS = createWordSet('i im ive id ill youre youve its thats theres he she we they');
 const CONNECTIVE_WORDS = createWordSet('and but so then now maybe because');
@@ -56,7 +62,7 @@ function startsSentence(words, index) {
   if (word.pauseSec >= LONG_PAUSE_SEC) return true;
   if (word.segmentIndex === previous.segmentIndex) return false;
   const isCutOff = /[-—]$/.test(previous.text);
-  return isCutOff || (word.pauseSec >= MIN_PAUSE_SEC && !DANGLING_WORDS.has(previous.token));
+  return isCutOff || (word.pauseSec >= MIN_PAUSE_SEC && !NON_FINAL_WORDS.has(previous.token));
 }
 
 /** Guesses a boundary in speech that has no punctuation from the words on either side. */

@@ -18,10 +18,25 @@ const STATUS_QUO_WORDS = createWordSet(
   'enjoy enjoys fun relax relaxes relaxing party cant normal fine',
 );
 
+const DETERMINERS = createWordSet('a an the my your our their');
+const PREPOSITIONS = createWordSet('to of for with from at in on');
+const SUBJECTS = createWordSet('i im ive we they he she');
+const CONJUNCTIONS = createWordSet('and but or if so because');
+
+/** Recognizes word pairs that English does not have, such as "the I": a restart or a misheard word. */
+function isUngrammatical(previous, token) {
+  if (DETERMINERS.has(previous)) {
+    return [DETERMINERS, PREPOSITIONS, SUBJECTS, CONJUNCTIONS].some((set) => set.has(token));
+  }
+  if (previous === 'i') return DETERMINERS.has(token) || PREPOSITIONS.has(token);
+  return previous === 'of' && SUBJECTS.has(token);
+}
+
 function isDisfluent(words, index) {
   const getToken = (offset) => words[index + offset]?.token;
   return (
     HESITATION_WORDS.has(getToken(0)) ||
+    isUngrammatical(getToken(-1), getToken(0)) ||
     getToken(0) === getToken(-1) ||
     (getToken(0) === getToken(-2) && getToken(-1) === getToken(-3)) ||
     (getToken(-1) === 'you' && getToken(0) === 'know') ||
