@@ -36,6 +36,16 @@ function createPlugins() {
     ],
     resolvePath('plugins/withBackupExclusion.cjs'),
     ['expo-secure-store', { configureAndroidBackup: false }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Afterword shows your sleep beside your mood. It stays on this phone and is never changed.',
+        NSHealthUpdateUsageDescription: false,
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-splash-screen',
@@ -70,6 +80,7 @@ function createAppConfig({ name, identifier, extra }) {
     android: {
       package: identifier,
       allowBackup: false,
+      permissions: ['android.permission.health.READ_SLEEP'],
       blockedPermissions: BLOCKED_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/adaptive-icon.png'),

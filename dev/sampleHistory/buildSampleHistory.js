@@ -12,6 +12,8 @@ const APPOINTMENT_ID = 'sample-appointment';
 const SESSION_TIME = '16:00';
 const LINE_INTERVAL_SEC = 8;
 const MOMENT_INTERVAL_SEC = 776;
+/** Entries under 30 minutes apart are merged, so a large `moodCount` reaches further back. */
+const MAX_MOODS_PER_DAY = 4;
 const FACE_CYCLE =
   'good okay great good good low okay good awful okay good low great okay good low good'.split(' ');
 
@@ -123,8 +125,9 @@ export function buildSampleHistory({
   const toInstant = (localDate, localTime) =>
     getInstant({ localDate, localTime, timeZone }).toISOString();
   const getSessionDate = (index) => addLocalDays(today, -6 - 7 * index);
-  const spreadDate = (index, count) =>
-    addLocalDays(today, -1 - Math.floor((index * sessionCount * 7) / count));
+  const spreadDate = (index, count, dayCount = sessionCount * 7) =>
+    addLocalDays(today, -1 - Math.floor((index * dayCount) / count));
+  const moodDayCount = Math.max(sessionCount * 7, moodCount / MAX_MOODS_PER_DAY);
   const history = {
     appointments: [],
     sessions: [],
@@ -161,12 +164,12 @@ export function buildSampleHistory({
     addReflection(history, { index, at });
   }
   for (let index = 0; index < moodCount; index += 1) {
-    const localDate = spreadDate(index, moodCount);
+    const localDate = spreadDate(index, moodCount, moodDayCount);
     history.moodEntries.push({
       id: `sample-mood-${index}`,
       face: pickCyclic(FACE_CYCLE, index),
       note: index % 3 === 0 ? pickCyclic(SAMPLE_MOOD_NOTES, index) : null,
-      at: toInstant(localDate, `${20 - (index % 4) * 3}:40`),
+      at: toInstant(localDate, `${20 - (index % MAX_MOODS_PER_DAY) * 3}:40`),
       localDate,
     });
   }

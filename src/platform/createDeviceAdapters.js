@@ -15,6 +15,7 @@ import { createNetwork } from './network.js';
 import { keepAwake } from './recording/keepAwake.js';
 import { recorder } from './recording/recorder.js';
 import { secretStore } from './secretStore.js';
+import { healthStore } from './sleep/healthStore.js';
 
 /** The adapters for the phone's own APIs. Each has a fake under test/fakes/. */
 export function createDeviceAdapters() {
@@ -28,6 +29,7 @@ export function createDeviceAdapters() {
     DateTimePicker,
     fileSystem,
     hapticsEngine,
+    healthStore,
     keepAwake,
     keyValueStore,
     linking,

@@ -1,8 +1,10 @@
 import { createAppointments } from './appointments/createAppointments.js';
+import { createMood } from './mood/createMood.js';
 import { openCoreServices } from './openCoreServices.js';
 import { createPlayback } from './playback/createPlayback.js';
 import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
+import { createSleep } from './sleep/createSleep.js';
 import { createSessions } from './sessions/createSessions.js';
 import { createTranscripts } from './sessions/createTranscripts.js';
 import { createCheckout } from './subscription/createCheckout.js';
@@ -30,6 +32,8 @@ const FEATURE_FACTORIES = {
   checkout: createCheckout,
 
   // Journal
+  mood: createMood,
+  sleep: createSleep,
 
   // Between sessions
 

@@ -1,5 +1,6 @@
 import { createFakeAudioPlayer } from './audioPlayer.js';
 import { createFakeFileSystem } from './fileSystem.js';
+import { createFakeHealthStore } from './healthStore.js';
 import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
 import { createFakeBilling } from './createFakeBilling.js';
 import { createFakeIdentityProviders } from './identityProviders.js';
@@ -30,6 +31,7 @@ export function createFakeDevice() {
     crypto: webCrypto,
     fileSystem,
     hapticsEngine: createFakeHapticsEngine(),
+    healthStore: createFakeHealthStore(),
     keepAwake: createFakeKeepAwake(),
     identityProviders: createFakeIdentityProviders(),
     supportEmail: 'support@example.com',
