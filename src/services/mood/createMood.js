@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { pickOwnerFields } from '../records/ownerFields.js';
 import { createEntryMerger } from './createEntryMerger.js';
-import { findNearbyEntries, shiftInstant } from './replacementRule.js';
+import { findNearbyEntries, joinNotes, shiftInstant } from './replacementRule.js';
 
 /**
  * Writes mood entries and keeps them 30 minutes apart, also across phones.
@@ -70,12 +70,19 @@ export function createMood({ records, sync, clock, getTimeZone, logger }) {
     await mergeEntries();
   }
 
-  /** `baseRecord` is the entry as the editor opened it. */
-  async function updateEntry(baseRecord, changes) {
-    const { id } = baseRecord;
-    const timeChange = changes.at && { at: await getSurvivingInstant(changes.at, id) };
-    await records.update('moodEntries', id, { ...changes, ...timeChange }, { baseRecord });
-    await mergeEntries();
+  /** `openedEntry` is the entry as the editor opened it. A note that arrived since is kept. */
+  function updateEntry(openedEntry, editedFields) {
+    return runExclusively(async () => {
+      const { id } = openedEntry;
+      const baseRecord = (await records.get('moodEntries', id)) ?? openedEntry;
+      const changes = { ...editedFields };
+      if ('at' in changes) changes.at = await getSurvivingInstant(changes.at, id);
+      if ('note' in changes && baseRecord.note !== openedEntry.note) {
+        changes.note = joinNotes(baseRecord.note, changes.note);
+      }
+      await records.update('moodEntries', id, changes, { baseRecord });
+      await merger.mergeEntries();
+    });
   }
 
   /** Undoes a deletion. */

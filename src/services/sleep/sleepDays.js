@@ -1,5 +1,4 @@
 import { addLocalDays, getInstant } from 'afterword-functions/domain/localDates';
-import { compareScores, getDailyScores, getMean } from 'afterword-functions/domain/moodTrend';
 
 const MINUTE_MS = 60_000;
 
@@ -44,18 +43,4 @@ export function buildSleepDays({ intervals, nightRanges }) {
       minutesAsleep: Math.round(measureCoveredMs(sortedIntervals, range) / MINUTE_MS),
     }))
     .filter((day) => day.minutesAsleep > 0);
-}
-
-/** Returns `higher` or `lower` when mood clearly differed after above-average sleep, else null. */
-export function compareMoodBySleep({ sleepDays, moodEntries }) {
-  const scoresByDate = new Map(getDailyScores(moodEntries).map((d) => [d.localDate, d.score]));
-  const days = sleepDays.filter((day) => scoresByDate.has(day.date));
-  const meanMinutes = getMean(days.map((day) => day.minutesAsleep));
-  const getScore = (day) => scoresByDate.get(day.date);
-  const difference = compareScores(
-    days.filter((day) => day.minutesAsleep > meanMinutes).map(getScore),
-    days.filter((day) => day.minutesAsleep <= meanMinutes).map(getScore),
-  );
-  if (difference === 0) return null;
-  return difference > 0 ? 'higher' : 'lower';
 }

@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRecentCheckIn } from '../../hooks/mood/useRecentCheckIn.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { SPACING } from '../../theme/metrics.js';
+import { Button, Card, Text } from '../ui/index.js';
+import { CheckInResponse } from './CheckInResponse.js';
+import { FacePicker } from './FacePicker.js';
+import { NoteCrisisCard } from './NoteCrisisCard.js';
+
+/** Logs a face with one tap. */
+export function CheckInCard() {
+  const { t } = useTranslation();
+  const { mood } = useServices();
+  const router = useRouter();
+  const { entry, replacedEntry } = useRecentCheckIn();
+  const [checkIn] = useAction((face) => mood.checkIn({ face }));
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Text role="heading" variant="bodyStrong" style={styles.title}>
+            {t('mood.checkIn.question')}
+          </Text>
+          <Button
+            variant="text"
+            label={t('mood.checkIn.history')}
+            aria-label={t('mood.history.title')}
+            onPress={() => router.push('/mood')}
+            style={styles.link}
+          />
+        </View>
+        <FacePicker selectedFace={entry?.face ?? null} onSelect={checkIn} />
+        {entry && <CheckInResponse entry={entry} replacedEntry={replacedEntry} />}
+      </Card>
+      {entry?.note && <NoteCrisisCard note={entry.note} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+  // The target stays 44 pt high without making the row taller than its title.
+  link: { marginVertical: -11 },
+});
