@@ -78,7 +78,7 @@ export const scenes = {
     await runDevControl('Recover the payment');
     await captureWhenShown('plan-plus', 'Renews');
     await runDevControl('Cancel Plus');
-    await captureWhenShown('plan-cancelled', 'You’ve cancelled');
+    await captureWhenShown('plan-cancelled', 'Won’t renew');
     await runDevControl('Enter the grace period');
     await captureWhenShown('plan-payment-problem', 'You can still record for now');
     await runDevControl('Reach the free limit');

@@ -16,11 +16,16 @@ const NOTICES = {
   restoreFailed: { tone: 'warning', icon: 'alert-circle-outline' },
 };
 
+export function hasCheckoutNotice(status) {
+  return status in NOTICES;
+}
+
 /** How the last purchase or restore ended, when it did not end in Plus. */
 export function CheckoutNotice({ status }) {
   const { t } = useTranslation();
   const store = useStoreName();
-  const title = status in NOTICES && t(`subscription.paywall.results.${status}.title`, { store });
+  const title =
+    hasCheckoutNotice(status) && t(`subscription.paywall.results.${status}.title`, { store });
 
   // VoiceOver does not read a live region.
   useEffect(() => {

@@ -5,7 +5,6 @@ import { useServices } from '../../hooks/useServices.js';
 import { isCheckoutBusy } from '../../services/subscription/createCheckout.js';
 import { SPACING } from '../../theme/metrics.js';
 import { Button, Text } from '../ui/index.js';
-import { CheckoutNotice } from './CheckoutNotice.js';
 import { useStoreName } from './useStoreName.js';
 
 function MainButton({ offersStatus, status, offer }) {
@@ -29,18 +28,17 @@ function MainButton({ offersStatus, status, offer }) {
   );
 }
 
-/** The last result, the main action, the renewal terms and the legal links. */
+/** The main action, the renewal terms and the legal links. */
 export function PaywallFooter({ offersStatus, status, offer }) {
   const { t } = useTranslation();
   const router = useRouter();
   const store = useStoreName();
   return (
     <>
-      <CheckoutNotice status={status} />
       <MainButton offersStatus={offersStatus} status={status} offer={offer} />
       <View>
         {offersStatus === 'ready' && (
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text variant="caption" color="textSecondary" align="center" style={styles.terms}>
             {t('subscription.paywall.renewalTerms', { store })}
           </Text>
         )}
@@ -61,6 +59,7 @@ export function PaywallFooter({ offersStatus, status, offer }) {
 }
 
 const styles = StyleSheet.create({
+  terms: { marginHorizontal: SPACING.xl },
   links: {
     flexDirection: 'row',
     justifyContent: 'center',

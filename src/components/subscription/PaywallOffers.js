@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlan } from '../../hooks/usePlan.js';
 import { useServices } from '../../hooks/useServices.js';
 import { isCheckoutBusy } from '../../services/subscription/createCheckout.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { Button, Screen, ScreenHeader, Text } from '../ui/index.js';
+import { CheckoutNotice, hasCheckoutNotice } from './CheckoutNotice.js';
 import { OfferList } from './OfferList.js';
 import { PaymentProblemNotice } from './PaymentProblemNotice.js';
 import { PaywallFooter } from './PaywallFooter.js';
@@ -16,9 +18,17 @@ export function PaywallOffers({ offersStatus, offers, status }) {
   const { t } = useTranslation();
   const { checkout, haptics } = useServices();
   const { canRecord } = usePlan();
+  const { isLargeText } = useTheme();
+  const scrollRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
   const offer = offers.find(({ id }) => id === selectedId) ?? offers[0];
   const isBusy = isCheckoutBusy(status);
+  const hasNotice = hasCheckoutNotice(status);
+
+  // With large text the footer scrolls, so the notice is shown at the top and brought into view.
+  useEffect(() => {
+    if (hasNotice && isLargeText) scrollRef.current.scrollTo({ y: 0 });
+  }, [hasNotice, isLargeText]);
 
   function selectOffer(id) {
     haptics.play('selection');
@@ -33,11 +43,19 @@ export function PaywallOffers({ offersStatus, offers, status }) {
       onPress={checkout.restore}
     />
   );
+  const footer = (
+    <>
+      {!isLargeText && <CheckoutNotice status={status} />}
+      <PaywallFooter offersStatus={offersStatus} status={status} offer={offer} />
+    </>
+  );
   return (
     <Screen
+      ref={scrollRef}
       header={<ScreenHeader exit="close" trailing={restoreButton} />}
-      footer={<PaywallFooter offersStatus={offersStatus} status={status} offer={offer} />}
+      footer={footer}
     >
+      {isLargeText && <CheckoutNotice status={status} />}
       <PaymentProblemNotice />
       <PlusHero label={t('subscription.plusName')} title={t('subscription.paywall.title')} />
       <OfferList
@@ -47,10 +65,12 @@ export function PaywallOffers({ offersStatus, offers, status }) {
         isDisabled={isBusy}
         onSelect={selectOffer}
       />
-      <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
-        {t(`subscription.allowance.${canRecord ? 'description' : 'spent'}`)}{' '}
-        {t('subscription.staysYours')}
-      </Text>
+      {!hasNotice && (
+        <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
+          {t(`subscription.allowance.${canRecord ? 'description' : 'spent'}`)}{' '}
+          {t('subscription.staysYours')}
+        </Text>
+      )}
     </Screen>
   );
 }

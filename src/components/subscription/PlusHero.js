@@ -4,7 +4,7 @@ import { SPACING } from '../../theme/metrics.js';
 import { HeroCard, Icon, Text } from '../ui/index.js';
 
 const BENEFITS = ['sessions', 'moments', 'recap'];
-const BENEFIT_TYPE = { fontSize: 15, lineHeight: 21 };
+const BENEFIT_TYPE = { fontSize: 15, lineHeight: 21, maxScale: 1.6 };
 
 /** What Plus includes, under a small `label` and a `title`. */
 export function PlusHero({ label, title }) {
@@ -31,6 +31,6 @@ export function PlusHero({ label, title }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: SPACING.sm },
-  benefit: { flexDirection: 'row', gap: SPACING.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   benefitText: { flex: 1 },
 });

@@ -47,7 +47,7 @@ export const subscription = {
       yearly: 'Subscribe for {{price}} a year',
       monthly: 'Subscribe for {{price}} a month',
     },
-    renewalTerms: 'Renews automatically at this price until you cancel in {{store}}.',
+    renewalTerms: 'Renews automatically until you cancel in {{store}}.',
     terms: 'Terms',
     privacy: 'Privacy',
     busy: {
@@ -109,7 +109,7 @@ export const subscription = {
   outcomes: {
     subscribed: {
       title: 'Welcome to Plus',
-      message: 'Record as many sessions as you like. Any that were waiting are processed now.',
+      message: 'Thank you. From now on you can record every session, for up to 3 hours each.',
     },
     restored: {
       title: 'Plus is restored',
@@ -153,8 +153,8 @@ export const subscription = {
     period: 'Plan',
     renews: 'Renews',
     ends: 'Ends',
-    wontRenew: 'You’ve cancelled, so you won’t be charged again.',
+    wontRenew: 'Won’t renew',
     manage: 'Manage in {{store}}',
-    manageHint: 'Cancel, renew or update your payment',
+    manageHint: 'Cancel or change how you pay',
   },
 };

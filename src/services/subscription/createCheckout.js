@@ -139,9 +139,7 @@ export function createCheckout({ billing, subscription, getProfile, network, log
 
   /** Forgets the last result when the paywall closes. A purchase in progress continues. */
   function clearStatus() {
-    const { status } = store.getState();
-    if (!isCheckoutBusy(status) && status !== 'awaitingApproval')
-      store.setState({ status: 'idle' });
+    if (!isCheckoutBusy(store.getState().status)) store.setState({ status: 'idle' });
   }
 
   function stop() {
