@@ -19,13 +19,16 @@ export function isRecapDue({ occurrence, now }) {
 
 /**
  * Returns the time since the last occurrence before `occurrence`, as ISO instants. Skipped dates
- * and breaks extend it, and before the first appointment it holds everything.
+ * and breaks extend it. Before the first appointment it holds everything, and `previous` is null.
  */
 export function getRecapPeriod({ appointments, occurrence, timeZone }) {
   const now = new Date(occurrence.startsAt - 1);
   const previous = findPreviousOccurrence({ appointments, now, timeZone });
-  if (previous === null) return { startAt: EARLIEST_INSTANT, sessionsStartAt: EARLIEST_INSTANT };
+  if (previous === null) {
+    return { previous, startAt: EARLIEST_INSTANT, sessionsStartAt: EARLIEST_INSTANT };
+  }
   return {
+    previous,
     startAt: previous.startsAt.toISOString(),
     sessionsStartAt: new Date(previous.startsAt - EARLY_RECORDING_MS).toISOString(),
   };

@@ -1,5 +1,6 @@
 import { findNearestOccurrence, findNextOccurrence } from 'afterword-functions/domain/appointments';
 import { getLocalDate, getNextWeekdayDate } from 'afterword-functions/domain/localDates';
+import { createScheduleEditor } from './createScheduleEditor.js';
 
 /** The user's schedule. An `occurrence` is described in functions/domain/appointments.js. */
 export function createAppointments({ records, clock, getTimeZone }) {
@@ -36,5 +37,6 @@ export function createAppointments({ records, clock, getTimeZone }) {
     return create({ therapistLabel, startDate, startTime: time, recurrence });
   }
 
-  return { findNext, findNearest, findFollowingDate, create, createSchedule };
+  const editor = createScheduleEditor({ records, clock, getTimeZone, create });
+  return { findNext, findNearest, findFollowingDate, create, createSchedule, ...editor };
 }

@@ -1,0 +1,32 @@
+import { sortNewestFirst } from 'afterword-functions/domain/recap';
+import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+
+const LATEST_DATE = '9999-12-31';
+
+function getSortKey({ dueDate, createdAt }) {
+  return `${dueDate ?? LATEST_DATE} ${createdAt}`;
+}
+
+/** Returns the open items by due date. Those without one come last. */
+export function listOpenHomework(homework) {
+  return homework
+    .filter(({ status }) => status === 'open')
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+export function listDoneHomework(homework) {
+  const doneItems = homework.filter(({ status }) => status === 'done');
+  return sortNewestFirst(doneItems, 'doneAt');
+}
+
+/** Returns the suggestions that may be shown outside their session, newest first. */
+export function listSuggestedHomework(homework, sessions) {
+  const sessionIds = new Set(
+    sessions.filter((session) => session.canResurface).map(({ id }) => id),
+  );
+  const suggestions = homework.filter(
+    ({ status, sessionId, text }) =>
+      status === 'suggested' && sessionIds.has(sessionId) && !mentionsSelfHarm(text),
+  );
+  return sortNewestFirst(suggestions, 'createdAt');
+}

@@ -1,0 +1,88 @@
+import {
+  getRecapId,
+  getRecapPeriod,
+  listCoveredSessions,
+  selectRecapRecords,
+  sortNewestFirst,
+} from 'afterword-functions/domain/recap';
+import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+import { createEmptyRecap } from './createRecapNotes.js';
+
+const TEXT_FIELDS = { keyMoments: 'quote', reflections: 'body', homework: 'text' };
+const MAX_EXCERPT_LENGTH = 300;
+
+function findRecord(records, id) {
+  return records.find((record) => record.id === id) ?? null;
+}
+
+function canResurface(journal, sessionId) {
+  return findRecord(journal.sessions, sessionId)?.canResurface === true;
+}
+
+function createExcerpt(text) {
+  if (text === undefined || mentionsSelfHarm(text)) return null;
+  const characters = Array.from(text.trim().replace(/\s+/g, ' '));
+  return characters.length > MAX_EXCERPT_LENGTH
+    ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
+    : characters.join('');
+}
+
+/**
+ * Adds to each `{ collection, id }` its `record` and an `excerpt`, which is null for self-harm
+ * language. A record that was deleted, let go or must not resurface is dropped.
+ */
+function resolveSources(journal, sources) {
+  return sources.flatMap((source) => {
+    const { collection, id } = source;
+    const record = findRecord(journal[collection], id);
+    if (record === null || record.status === 'dismissed') return [];
+    if (collection === 'keyMoments' && !canResurface(journal, record.sessionId)) return [];
+    return { ...source, record, excerpt: createExcerpt(record[TEXT_FIELDS[collection]]) };
+  });
+}
+
+function listMarkedSources(journal, period) {
+  const sources = ['reflections', 'keyMoments'].flatMap((collection) =>
+    journal[collection]
+      .filter(({ bringUpAt }) => bringUpAt !== null && bringUpAt >= period.startAt)
+      .map(({ id, bringUpAt }) => ({ collection, id, bringUpAt, isMarked: true })),
+  );
+  return sortNewestFirst(sources, 'bringUpAt').reverse();
+}
+
+/** The generated fields count only while every session behind them may still resurface. */
+function isGenerated(journal, recap) {
+  return Boolean(recap.generatedAt) && recap.sessionIds.every((id) => canResurface(journal, id));
+}
+
+/**
+ * Returns what the recap screen shows, from `journal`, the records by collection. Only `summary`,
+ * `highlights`, `hasNewData` and the suggestions in `bringUp` need the server.
+ */
+export function buildRecapView({ journal, occurrence, timeZone }) {
+  const period = getRecapPeriod({ appointments: journal.appointments, occurrence, timeZone });
+  const { homework, moodEntries } = selectRecapRecords(journal, period);
+  const recap = findRecord(journal.recaps, getRecapId(occurrence)) ?? createEmptyRecap(occurrence);
+  const generated = isGenerated(journal, recap) ? recap : null;
+  const markedSources = listMarkedSources(journal, period);
+  const suggestions = (generated?.bringUp ?? []).filter(
+    ({ id }) => !markedSources.some((source) => source.id === id),
+  );
+  const previousRecap = period.previous && findRecord(journal.recaps, getRecapId(period.previous));
+  return {
+    recap,
+    previousRecap: previousRecap?.userNotes ? previousRecap : null,
+    isGenerated: generated !== null,
+    hasNewData: generated?.hasNewData,
+    summary: generated?.summary ?? null,
+    highlights: resolveSources(journal, generated?.highlights ?? []),
+    bringUp: resolveSources(journal, [...markedSources, ...suggestions]),
+    hasUnreadySession: listCoveredSessions(journal, period).some(
+      ({ collection, record }) =>
+        collection === 'sessions' && !['ready', 'recording'].includes(record.status),
+    ),
+    doneCount: homework.filter(({ status }) => status === 'done').length,
+    homeworkCount: homework.length,
+    moodEntries,
+  };
+}
