@@ -1,0 +1,83 @@
+import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+import { getResurfaceableSessionIds, listOpenPrompts } from '../prompts/openPrompts.js';
+import { sortNewestFirst } from '../reflections/sortNewestFirst.js';
+
+const RECENT_MS = 21 * 86_400_000;
+const MAX_THEME_SUBJECT_COUNT = 4;
+
+export const SUBJECT_COLLECTIONS = [
+  'homework',
+  'prompts',
+  'reflections',
+  'sessions',
+  'topicMentions',
+  'topics',
+];
+
+/** Records are immutable, so a long reflection is read once however often nudges are planned. */
+const selfHarmByReflection = new WeakMap();
+
+function hasSelfHarmLanguage(reflection) {
+  if (!selfHarmByReflection.has(reflection)) {
+    selfHarmByReflection.set(reflection, mentionsSelfHarm(reflection.body));
+  }
+  return selfHarmByReflection.get(reflection);
+}
+
+function listHomeworkSubjects({ homework, sessions }) {
+  const sessionIds = getResurfaceableSessionIds(sessions);
+  return sortNewestFirst(
+    homework.filter(({ status }) => status === 'open'),
+    'createdAt',
+  )
+    .filter(({ sessionId }) => sessionId === null || sessionIds.has(sessionId))
+    .map(({ id, text, dueDate }) => ({ type: 'homework', text, dueDate, url: `/homework/${id}` }));
+}
+
+function listRecentPrompts(journal, since) {
+  return listOpenPrompts({ ...journal, dismissedGeneralPromptIds: [] }).filter(
+    (prompt) => prompt.sourceSessionId && prompt.createdAt >= since,
+  );
+}
+
+/** A source with self-harm language contributes no topic, since the topic may be its subject. */
+function listRecentTopics({ sessions, reflections, topicMentions, topics }, since) {
+  const sourceIds = new Set([
+    ...getResurfaceableSessionIds(sessions.filter((session) => !session.hasSelfHarmLanguage)),
+    ...reflections
+      .filter((reflection) => reflection.createdAt >= since && !hasSelfHarmLanguage(reflection))
+      .map((reflection) => reflection.id),
+  ]);
+  const mentions = topicMentions.filter(
+    ({ at, sourceId }) => at >= since && sourceIds.has(sourceId),
+  );
+  const topicIds = new Set(sortNewestFirst(mentions, 'at').map((mention) => mention.topicId));
+  return [...topicIds].flatMap((topicId) => topics.filter((topic) => topic.id === topicId));
+}
+
+/** A recent theme is raised through its open prompt, or else through its topic page. */
+function listThemeSubjects(journal, since) {
+  const prompts = listRecentPrompts(journal, since);
+  const topics = listRecentTopics(journal, since).filter(
+    (topic) => !prompts.some((prompt) => prompt.themeId === topic.id),
+  );
+  return [
+    ...prompts.map(({ id, text }) => ({
+      type: 'prompt',
+      text,
+      url: `/reflection/new?promptId=${id}`,
+    })),
+    ...topics.map(({ id, name }) => ({ type: 'topic', text: name, url: `/topics/${id}` })),
+  ].slice(0, MAX_THEME_SUBJECT_COUNT);
+}
+
+/**
+ * Returns what nudges may be about, as `[{ type, text, url, dueDate? }]`: open homework and recent
+ * themes. `journal` holds the records of each of SUBJECT_COLLECTIONS.
+ */
+export function listSubjects(journal, now) {
+  const since = new Date(now.getTime() - RECENT_MS).toISOString();
+  return [...listHomeworkSubjects(journal), ...listThemeSubjects(journal, since)].filter(
+    (subject) => !mentionsSelfHarm(subject.text),
+  );
+}

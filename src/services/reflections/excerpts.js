@@ -1,0 +1,34 @@
+const PREVIEW_LENGTH = 280;
+const BLOCK_LENGTH = 2_000;
+
+/** Returns the start of `text` on one line, so that a list never lays out a whole reflection. */
+export function getPreview(text) {
+  return text.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
+}
+
+function isLowSurrogate(character) {
+  return character >= '\uDC00' && character <= '\uDFFF';
+}
+
+function findBlockLength(text) {
+  if (text.length <= BLOCK_LENGTH) return text.length;
+  const spaceIndex = text.lastIndexOf(' ', BLOCK_LENGTH);
+  if (spaceIndex > 0) return spaceIndex + 1;
+  return isLowSurrogate(text[BLOCK_LENGTH]) ? BLOCK_LENGTH - 1 : BLOCK_LENGTH;
+}
+
+/**
+ * Splits `text` into the rows of a virtualized list: one for each paragraph, which also gives each
+ * its own writing direction. A very long paragraph is split between words.
+ */
+export function splitIntoBlocks(text) {
+  const blocks = [];
+  for (let paragraph of text.split('\n')) {
+    while (paragraph.trim() !== '') {
+      const length = findBlockLength(paragraph);
+      blocks.push(paragraph.slice(0, length));
+      paragraph = paragraph.slice(length);
+    }
+  }
+  return blocks;
+}
