@@ -22,9 +22,11 @@ const SECOND_PERSON_VERBS = new Map(Object.entries({ am: 'are', was: 'were' }));
 /** Phrases at which the task ends and a reason, a tag question or the reply begins. */
 const findTaskEnds = createPhraseMatcher([
   {
-    patterns: `because, cause, but, see you, and? i want/wanted you, and? id like you, and ill, so that/we/i, and then? we/well/lets/ill, and see how/what, okay, ok, alright, yeah,
-      does/would/is that, how does/would that, do you think, can/could/would you, i think/guess/mean, sound/sounds good,
-      if thats/youre okay/alright/willing, i can/could/will do/try, sure i, yes i, or something`,
+    patterns: `because, cause, but, see you, and? i want/wanted you, and? id like you, and ill,
+      so that/we/i, and then? we/well/lets/ill, and see how/what, okay, ok, alright, yeah,
+      does/would/is that, how does/would that, do you think, can/could/would you,
+      i think/guess/mean, sound/sounds good, if thats/youre okay/alright/willing,
+      i can/could/will do/try, sure i, yes i, or something`,
   },
 ]);
 
