@@ -26,6 +26,7 @@ export const mood = {
   form: {
     pastQuestion: 'How were you?',
     editTitle: 'Edit check-in',
+    noteTitle: 'Say a little more',
     faces: 'Mood',
     note: 'Note (optional)',
     notePlaceholder: 'What’s behind it?',
@@ -77,6 +78,7 @@ export const mood = {
     previous: 'Previous month',
     next: 'Next month',
     sessionDay: 'Session day',
+    session: 'Session',
     noEntry: 'No check-in',
     hint: 'Tap a day to see or add',
     add: 'Add a check-in',

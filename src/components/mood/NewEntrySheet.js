@@ -1,0 +1,40 @@
+import { getInstant } from 'afterword-functions/domain/localDates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useToday } from '../../hooks/useNow.js';
+import { useTimeZone } from '../../hooks/useProfile.js';
+import { useServices } from '../../hooks/useServices.js';
+import { MoodFormSheet } from './MoodFormSheet.js';
+
+const MISSED_DAY_TIME = '12:00';
+
+/** A check-in for now, or for `localDate` when that day is over. `face` and `localDate` may be null. */
+export function NewEntrySheet({ face, localDate }) {
+  const { t } = useTranslation();
+  const { mood, clock } = useServices();
+  const { showToast } = useFeedback();
+  const timeZone = useTimeZone();
+  const today = useToday();
+  const [isMissedDay] = useState(localDate !== null && localDate < today);
+  const [initialEntry] = useState(() => {
+    const at = isMissedDay
+      ? getInstant({ localDate, localTime: MISSED_DAY_TIME, timeZone })
+      : clock.now();
+    return { face, note: null, at: at.toISOString(), localDate: isMissedDay ? localDate : today };
+  });
+
+  async function saveEntry({ fields }) {
+    await (isMissedDay ? mood.addEntry(fields) : mood.checkIn(fields));
+    showToast({ message: t('mood.form.saved') });
+  }
+
+  return (
+    <MoodFormSheet
+      title={t(isMissedDay ? 'mood.form.pastQuestion' : 'mood.checkIn.question')}
+      initialEntry={initialEntry}
+      hasTimeFields={isMissedDay}
+      onSave={saveEntry}
+    />
+  );
+}
