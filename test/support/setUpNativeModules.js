@@ -24,3 +24,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...screenLayout, height: 100 }),
   };
 });
+
+// A native build embeds the app configuration, from which the router reads its URL scheme.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'afterword', android: { package: 'com.example.afterword' } };
+  return { ...constants, __esModule: true, default: { executionEnvironment: 'bare', expoConfig } };
+});

@@ -6,7 +6,7 @@ import { Text } from './Text.js';
 export function PageIntro({ title, message, align }) {
   return (
     <View style={styles.intro}>
-      <Text variant="title" align={align}>
+      <Text variant="title" align={align} style={align === 'center' && styles.centeredTitle}>
         {title}
       </Text>
       {message && (
@@ -20,4 +20,5 @@ export function PageIntro({ title, message, align }) {
 
 const styles = StyleSheet.create({
   intro: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  centeredTitle: { alignSelf: 'center', maxWidth: 280 },
 });

@@ -37,6 +37,28 @@ export const common = {
     rejected_other: '{{count}} changes are on this phone only.',
     review: 'Review',
   },
+  unsynced: {
+    title: 'On this phone only',
+    message:
+      'Your account didn’t accept these changes. They stay safe here, and are part of any export.',
+    edited: 'You changed this.',
+    deleted: 'You deleted this.',
+    emptyTitle: 'Nothing is stuck',
+    emptyMessage: 'No change needs your attention.',
+    collections: {
+      profile: 'Settings',
+      appointments: 'Appointment',
+      sessions: 'Session',
+      keyMoments: 'Key moment',
+      topics: 'Topic',
+      topicMentions: 'Topic',
+      prompts: 'Prompt',
+      reflections: 'Reflection',
+      homework: 'Homework',
+      moodEntries: 'Mood',
+      recaps: 'Recap notes',
+    },
+  },
   error: {
     title: 'Something went wrong',
     message: 'What you’ve saved is still safe. Try again, or close and reopen Afterword.',

@@ -1,5 +1,5 @@
 export const crisis = {
-  title: 'You don’t have to\nbe alone with this',
+  title: 'You don’t have to be alone with this',
   subtitle: 'Someone is there to listen, any time.',
   lineNames: {
     US: '988 Suicide & Crisis Lifeline',
