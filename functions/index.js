@@ -4,6 +4,7 @@ import { connectAdmin } from './src/firestore/connectAdmin.js';
 import { createProcessingFunctions } from './src/processing/createProcessingFunctions.js';
 import { extractiveAnalyzer } from './src/processing/extractiveAnalyzer.js';
 import { createProfileFunctions } from './src/profile/createProfileFunctions.js';
+import { createRecapFunctions } from './src/recaps/createRecapFunctions.js';
 import { createMailer } from './src/signIn/createMailer.js';
 import { createSignInFunctions } from './src/signIn/createSignInFunctions.js';
 import { createAppStoreClient } from './src/subscriptions/createAppStoreClient.js';
@@ -30,6 +31,7 @@ export const { requestSignInCode, verifySignInCode } = createSignInFunctions({
 });
 
 export const { createProfile } = createProfileFunctions(admin);
+export const { generateRecap } = createRecapFunctions(admin);
 
 const appStoreBundleId = defineString('APP_STORE_BUNDLE_ID');
 const appStoreIssuerId = defineString('APP_STORE_ISSUER_ID');

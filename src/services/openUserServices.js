@@ -1,12 +1,14 @@
 import { createAppointments } from './appointments/createAppointments.js';
+import { createHomework } from './homework/createHomework.js';
 import { createMood } from './mood/createMood.js';
 import { openCoreServices } from './openCoreServices.js';
 import { createPlayback } from './playback/createPlayback.js';
+import { createRecaps } from './recaps/createRecaps.js';
 import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
-import { createSleep } from './sleep/createSleep.js';
 import { createSessions } from './sessions/createSessions.js';
 import { createTranscripts } from './sessions/createTranscripts.js';
+import { createSleep } from './sleep/createSleep.js';
 import { createCheckout } from './subscription/createCheckout.js';
 import { createSubscription } from './subscription/createSubscription.js';
 import { createUploadQueue } from './upload/createUploadQueue.js';
@@ -36,6 +38,8 @@ const FEATURE_FACTORIES = {
   sleep: createSleep,
 
   // Between sessions
+  homework: createHomework,
+  recaps: createRecaps,
 
   // Privacy and the phone
 };
