@@ -15,7 +15,7 @@ const RETRY_DELAY_MS = 400;
  * `store` holds `status` (`idle`, `starting`, `listening` or `stopping`), the `transcript` and the
  * `problem` that ended dictation: null, `permission`, `unavailable`, `interrupted`, `failed`, or
  * `onlineConsent` when only the system's online recognizer could do it.
- * `levelStore` holds the input `level`, from 0 to 1.
+ * `getLevel()` returns the input level, from 0 to 1.
  */
 export function createDictation(dependencies) {
   const { speechRecognizer, recording, keepAwake, appState, clock, logger } = dependencies;
@@ -24,12 +24,12 @@ export function createDictation(dependencies) {
     transcript: EMPTY_TRANSCRIPT,
     problem: null,
   }));
-  const levelStore = createStore(() => ({ level: 0 }));
   const getStatus = () => store.getState().status;
   const isRecordingOpen = () => recording.store.getState().status !== 'idle';
   let isOnlineAllowed = false;
   let isOnDevice = true;
   let failureCount = 0;
+  let level = 0;
   let run = null;
   let timer = null;
   let unsubscribers = [];
@@ -72,7 +72,7 @@ export function createDictation(dependencies) {
     const controls = speechRecognizer.start({
       isOnDevice,
       onResult: handleResult,
-      onLevel: (level) => levelStore.setState({ level }),
+      onLevel: (newLevel) => void (level = newLevel),
       onEnd: handleRunEnd,
     });
     run = { ...controls, startedAtMs: clock.getMonotonicMs(), hasResult: false };
@@ -138,5 +138,5 @@ export function createDictation(dependencies) {
     cancel();
   }
 
-  return { store, levelStore, begin, finish, cancel, answerOnlineConsent, start, stop };
+  return { store, getLevel: () => level, begin, finish, cancel, answerOnlineConsent, start, stop };
 }
