@@ -34,6 +34,15 @@ function createPlugins() {
         enableBackgroundPlayback: false,
       },
     ],
+    [
+      'expo-speech-recognition',
+      {
+        speechRecognitionPermission:
+          'Afterword turns a spoken reflection into text. It asks before using online dictation.',
+      },
+    ],
+    resolvePath('plugins/withoutPushEntitlement.cjs'),
+    ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: '#0468B0' }],
     resolvePath('plugins/withBackupExclusion.cjs'),
     ['expo-secure-store', { configureAndroidBackup: false }],
     [

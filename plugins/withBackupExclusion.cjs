@@ -7,8 +7,8 @@ const {
   withDangerousMod,
 } = require('expo/config-plugins');
 
-/** The capture files of expo-audio, and the chunks of src/services/recording. */
-const IOS_DIRECTORY_NAMES = ['ExpoAudio', 'Recordings'];
+/** The capture files of expo-audio, the chunks of src/services/recording, and drafts. */
+const IOS_DIRECTORY_NAMES = ['ExpoAudio', 'Recordings', 'Drafts'];
 
 const LAUNCH_ANCHOR = /didFinishLaunchingWithOptions[^{]*\{\n/;
 

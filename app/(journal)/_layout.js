@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { RecordingBar } from '../../src/components/recording/RecordingBar.js';
 import { useStackOptions } from '../../src/components/shell/useStackOptions.js';
+import { useNudgeNavigation } from '../../src/hooks/nudges/useNudgeNavigation.js';
 import { useSignInRedirect } from '../../src/hooks/signIn/useSignInRedirect.js';
 import { ScreenNoticeContext } from '../../src/hooks/useScreenNotice.js';
 import { useServices } from '../../src/hooks/useServices.js';
@@ -12,6 +13,7 @@ const RECORDING_BAR = <RecordingBar />;
 
 function JournalStack() {
   useSignInRedirect();
+  useNudgeNavigation();
   return (
     <ScreenNoticeContext value={RECORDING_BAR}>
       <Stack screenOptions={useStackOptions()} />

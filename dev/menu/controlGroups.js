@@ -1,5 +1,6 @@
 import { DEVICE_CONTROLS, TEST_LOGIN_CONTROLS } from './coreControls.js';
 import { RECORDING_CONTROLS } from './recordingControls.js';
+import { REFLECT_CONTROLS } from './reflectControls.js';
 import { PROCESSING_CONTROLS } from './sessionsControls.js';
 import { PLAN_CONTROLS, STORE_CONTROLS } from './subscriptionControls.js';
 
@@ -9,6 +10,7 @@ export const CONTROL_GROUPS = [
   { title: 'Device', controls: DEVICE_CONTROLS },
   { title: 'Recording', controls: RECORDING_CONTROLS },
   { title: 'Processing', controls: PROCESSING_CONTROLS },
+  { title: 'Dictation and nudges', controls: REFLECT_CONTROLS },
   { title: 'Plan', controls: PLAN_CONTROLS },
   { title: 'Store', controls: STORE_CONTROLS },
 ];

@@ -3,6 +3,7 @@ import { audioPlayer } from './audioPlayer.js';
 import { backButton } from './backButton.js';
 import { clock } from './clock.js';
 import { createBilling } from './createBilling.js';
+import { createNudgeSender } from './createNudgeSender.js';
 import { crypto } from './crypto.js';
 import { DateTimePicker } from './DateTimePicker.js';
 import { fileSystem } from './fileSystem.js';
@@ -16,6 +17,7 @@ import { keepAwake } from './recording/keepAwake.js';
 import { recorder } from './recording/recorder.js';
 import { secretStore } from './secretStore.js';
 import { healthStore } from './sleep/healthStore.js';
+import { speechRecognizer } from './speechRecognizer.js';
 
 /** The adapters for the phone's own APIs. Each has a fake under test/fakes/. */
 export function createDeviceAdapters() {
@@ -36,7 +38,9 @@ export function createDeviceAdapters() {
     locale,
     logger,
     network: createNetwork(),
+    nudgeSender: createNudgeSender(),
     recorder,
     secretStore,
+    speechRecognizer,
   };
 }

@@ -1,11 +1,19 @@
 import { createAppointments } from './appointments/createAppointments.js';
 import { createHomework } from './homework/createHomework.js';
+import { createDictation } from './dictation/createDictation.js';
 import { createMood } from './mood/createMood.js';
+import { createNudges } from './nudges/createNudges.js';
 import { openCoreServices } from './openCoreServices.js';
 import { createPlayback } from './playback/createPlayback.js';
 import { createRecaps } from './recaps/createRecaps.js';
 import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
+import { createPrompts } from './prompts/createPrompts.js';
+import { createRecording } from './recording/createRecording.js';
+import { openLocalRecordings } from './recording/openLocalRecordings.js';
+import { createDrafts } from './reflections/createDrafts.js';
+import { createReflections } from './reflections/createReflections.js';
+import { createSleep } from './sleep/createSleep.js';
 import { createSessions } from './sessions/createSessions.js';
 import { createTranscripts } from './sessions/createTranscripts.js';
 import { createSleep } from './sleep/createSleep.js';
@@ -34,12 +42,17 @@ const FEATURE_FACTORIES = {
   checkout: createCheckout,
 
   // Journal
+  prompts: createPrompts,
+  reflections: createReflections,
+  drafts: createDrafts,
+  dictation: createDictation,
   mood: createMood,
   sleep: createSleep,
 
   // Between sessions
   homework: createHomework,
   recaps: createRecaps,
+  nudges: createNudges,
 
   // Privacy and the phone
 };

@@ -1,9 +1,11 @@
+import { createFakeNudgeSender } from '../../dev/nudges/createFakeNudgeSender.js';
 import { createFakeAudioPlayer } from './audioPlayer.js';
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeHealthStore } from './healthStore.js';
 import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
 import { createFakeBilling } from './createFakeBilling.js';
 import { createFakeIdentityProviders } from './identityProviders.js';
+import { createFakeSpeechRecognizer } from './speechRecognizer.js';
 import { createFakeKeyValueStore, createFakeSecretStore } from './storage.js';
 import {
   createFakeAppState,
@@ -40,7 +42,9 @@ export function createFakeDevice() {
     locale: createFakeLocale(),
     logger: createFakeLogger(),
     network: createFakeNetwork(),
+    nudgeSender: createFakeNudgeSender(),
     recorder: createFakeRecorder({ fileSystem, clock }),
     secretStore: createFakeSecretStore(),
+    speechRecognizer: createFakeSpeechRecognizer(),
   };
 }

@@ -19,7 +19,7 @@ test('iOS excludes the capture and chunk directories before React Native starts'
   const { contents } = await runMod('ios', 'appDelegate', { contents: APP_DELEGATE });
 
   expect(contents).toMatch(
-    /\["ExpoAudio","Recordings"\].*isExcludedFromBackup = true.*ReactNativeDelegate/s,
+    /\["ExpoAudio","Recordings","Drafts"\].*isExcludedFromBackup = true.*ReactNativeDelegate/s,
   );
 });
 

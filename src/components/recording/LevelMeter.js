@@ -1,16 +1,8 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { useCallback } from 'react';
 import { useServices } from '../../hooks/useServices.js';
-import { useTheme } from '../../theme/ThemeProvider.js';
+import { LevelBars } from './LevelBars.js';
 
 const BAR_COUNT = 45;
-const BAR_WIDTH = 4;
-const BAR_PITCH = 7;
-const SAMPLE_INTERVAL_MS = 100;
-const REDUCED_MOTION_INTERVAL_MS = 1_000;
 const FLOOR_DB = -55;
 const CEILING_DB = -10;
 
@@ -18,43 +10,9 @@ function normalizeLevel(levelDb) {
   return Math.min(1, Math.max(0, (levelDb - FLOOR_DB) / (CEILING_DB - FLOOR_DB)));
 }
 
-function buildBarsPath(levels, height) {
-  const bars = levels.map((level, index) => {
-    // A line of length 0 is not drawn on Android, even with round caps.
-    const length = Math.max(0.1, level * (height - BAR_WIDTH));
-    return `M${(index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
-  });
-  return bars.join('');
-}
-
-/** The last seconds of input level, drawn as one path. It samples only while it is on screen. */
+/** The last seconds of the recording's input level. */
 export function LevelMeter({ isLive, height }) {
-  const { colors } = useTheme();
-  const { recording, appState } = useServices();
-  const isFocused = useIsFocused();
-  const intervalMs = useReducedMotion() ? REDUCED_MOTION_INTERVAL_MS : SAMPLE_INTERVAL_MS;
-  const [levels, setLevels] = useState(() => Array(BAR_COUNT).fill(0));
-
-  useEffect(() => {
-    if (!isLive || !isFocused) return undefined;
-    const timer = setInterval(() => {
-      if (appState.getState() !== 'active') return;
-      const level = normalizeLevel(recording.getLevelDb());
-      setLevels((previousLevels) => [...previousLevels.slice(1), level]);
-    }, intervalMs);
-    return () => clearInterval(timer);
-  }, [isLive, isFocused, intervalMs, recording, appState]);
-
-  return (
-    <View aria-hidden>
-      <Svg width="100%" height={height} viewBox={`0 0 ${BAR_COUNT * BAR_PITCH} ${height}`}>
-        <Path
-          d={buildBarsPath(levels, height)}
-          stroke={isLive ? colors.primary : colors.controlBorder}
-          strokeWidth={BAR_WIDTH}
-          strokeLinecap="round"
-        />
-      </Svg>
-    </View>
-  );
+  const { recording } = useServices();
+  const getLevel = useCallback(() => normalizeLevel(recording.getLevelDb()), [recording]);
+  return <LevelBars getLevel={getLevel} barCount={BAR_COUNT} isLive={isLive} height={height} />;
 }

@@ -15,6 +15,7 @@ import { assertValidChanges, parseNewFields } from './ownerFields.js';
  */
 export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
   const runExclusively = pLimit(1);
+  const conflictCopyListeners = new Set();
   const caches = Object.fromEntries(
     COLLECTION_NAMES.map((collection) => {
       const onPageLoss = () => onCacheLoss(collection);
@@ -125,7 +126,18 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
       const changedIds = await cache.putServerRecords(serverRecords);
       if (outbox.get(entry.id) === entry) await outbox.removeMany([entry.id]);
       cache.refresh([entry.recordId, ...changedIds]);
+
+      const { collection, recordId } = entry;
+      const copyId = serverRecords.find((record) => record.id !== recordId)?.id;
+      if (copyId === undefined) return;
+      conflictCopyListeners.forEach((listener) => listener({ collection, recordId, copyId }));
     });
+  }
+
+  /** `listener` gets `{ collection, recordId, copyId }` when a push keeps text in a new record. */
+  function subscribeToConflictCopies(listener) {
+    conflictCopyListeners.add(listener);
+    return () => conflictCopyListeners.delete(listener);
   }
 
   function setEntryRejected(entry, isRejected) {
@@ -150,6 +162,7 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
     purge,
     redact,
     confirmEntry,
+    subscribeToConflictCopies,
     setEntryRejected,
   };
 }
