@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as ExpoCrypto from 'expo-crypto';
+import * as SecureStore from 'expo-secure-store';
+import { crypto } from '../../src/platform/crypto.js';
+import { createAuthPersistence } from '../../src/platform/firebase/createAuthPersistence.js';
+import { keyValueStore } from '../../src/platform/keyValueStore.js';
+import { secretStore } from '../../src/platform/secretStore.js';
+import { createPhoneStorage } from '../support/localStores.js';
+import { webCrypto } from '../fakes/webCrypto.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock-this-device-only',
+  setItemAsync: jest.fn(),
+}));
+jest.mock('expo-crypto', () => ({
+  AESEncryptionKey: { import: jest.fn(async () => 'key') },
+  AESSealedData: { fromCombined: jest.fn(() => 'sealed') },
+  aesDecryptAsync: jest.fn(),
+}));
+
+test('values are returned in the order of their keys, which Android does not keep', async () => {
+  AsyncStorage.multiGet.mockResolvedValueOnce([
+    ['second', '2'],
+    ['first', '1'],
+  ]);
+
+  expect(await keyValueStore.getMany(['first', 'missing', 'second'])).toEqual(['1', null, '2']);
+});
+
+test('removing no keys does not call the native module', async () => {
+  await keyValueStore.removeMany([]);
+
+  expect(AsyncStorage.multiRemove).not.toHaveBeenCalled();
+});
+
+test('a key stays readable while the phone is locked, and never leaves the phone', async () => {
+  await secretStore.set('key.user', 'secret');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key.user', 'secret', {
+    keychainAccessible: 'after-first-unlock-this-device-only',
+  });
+});
+
+test('decryption passes bytes, the only input that Android accepts', async () => {
+  const bytes = new Uint8Array([1, 2, 3]);
+
+  await (await crypto.createCipher('00')).decrypt(bytes);
+
+  expect(ExpoCrypto.AESSealedData.fromCombined).toHaveBeenCalledWith(bytes);
+  expect(ExpoCrypto.aesDecryptAsync).toHaveBeenCalledWith('sealed', 'key', { output: 'bytes' });
+});
+
+test("Firebase's session is written through the encrypted store", async () => {
+  const storage = createPhoneStorage();
+  const Persistence = createAuthPersistence({ ...storage, crypto: webCrypto });
+
+  await new Persistence()._set('session', { email: 'owner@example.com' });
+
+  expect(await storage.openLocalStore('auth').get('session')).toBe('{"email":"owner@example.com"}');
+});
