@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { timeZoneSchema } from '../../domain/fieldSchemas.js';
+import { getDeletionMarkerRef } from '../account/deletionMarkers.js';
 import { addSyncFields, getUserRef, toRecord } from '../firestore/userRecords.js';
 import { createUserEndpoint } from '../http/endpoints.js';
+import { HttpError } from '../http/HttpError.js';
 
 function buildNewProfile({ email, timeZone, now }) {
   return {
@@ -29,6 +31,9 @@ export function createProfileFunctions({ auth, firestore, clock }) {
     const userRef = getUserRef(firestore, uid);
     await firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(userRef)).exists) return;
+      if ((await transaction.get(getDeletionMarkerRef(firestore, uid))).exists) {
+        throw new HttpError(410, 'account-deleted', `uid ${uid} belongs to a deleted account`);
+      }
       const profile = buildNewProfile({ ...params, email: token.email, now: clock.now() });
       transaction.create(userRef, addSyncFields(profile));
     });

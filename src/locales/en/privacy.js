@@ -1,1 +1,132 @@
-export const privacy = {};
+export const privacy = {
+  exportFirst: 'Export my data first',
+  export: {
+    header: 'Export data',
+    title: 'Take your journal with you',
+    message: 'One ZIP file with everything you’ve made here, on any plan.',
+    journal: 'A journal to read or print',
+    journalSubtitle: 'Sessions, reflections, homework and moods',
+    data: 'Transcripts and all your data',
+    dataSubtitle: 'As plain text and JSON',
+    audio: 'Include audio',
+    audioSubtitle: '{{size}} on this phone',
+    notEncrypted:
+      'The file isn’t encrypted, so anyone who has it can read it. Keep it somewhere private.',
+    offlineTitle: 'You’re offline',
+    offline: 'You can still export what’s on this phone, including anything that hasn’t synced.',
+    start: 'Create export',
+    running: 'Gathering your journal',
+    runningMessage: 'Keep Afterword open. With audio, this can take a few minutes.',
+    progress: 'Export progress',
+    percent: '{{percent}}%',
+    ready: 'Your export is ready',
+    readyMessage: 'Save or send it before you leave. It’s removed from Afterword when you do.',
+    share: 'Save or send',
+    shareTitle: 'Save your Afterword export',
+    phoneOnlyTitle: 'From this phone only',
+    phoneOnly:
+      'Your account couldn’t be reached, so anything that hasn’t arrived on this phone yet is missing.',
+    unreadableAudio_one: 'About a minute of audio couldn’t be read and is missing.',
+    unreadableAudio_other: 'About {{count}} minutes of audio couldn’t be read and are missing.',
+    counts: {
+      sessions: 'Sessions',
+      reflections: 'Reflections',
+      drafts: 'Drafts',
+      homework: 'Homework',
+      moodEntries: 'Moods',
+      recordings: 'Recordings',
+    },
+    count: '{{count, number}}',
+    fileSize: 'File size',
+    failed: {
+      title: 'The export didn’t finish',
+      message: 'Your journal is safe and unchanged. Please try again.',
+    },
+    noSpace: {
+      title: 'Not enough space on this phone',
+      message: 'Free up some space, or export without audio.',
+    },
+  },
+  journal: {
+    title: 'Your Afterword journal',
+    exportedAt: 'Exported on {{date}}. Times are in {{timeZone}}.',
+    phoneOnly:
+      'This export holds only what was on your phone, because your account couldn’t be reached.',
+    sections: {
+      sessions: 'Sessions ({{count}})',
+      reflections: 'Reflections ({{count}})',
+      drafts: 'Drafts ({{count}})',
+      homework: 'Homework ({{count}})',
+      moodEntries: 'Moods ({{count}})',
+      recaps: 'Recaps ({{count}})',
+    },
+    transcript: 'Transcript',
+    audio: 'Audio',
+    due: 'Due {{date}}',
+    homeworkStatuses: {
+      suggested: 'Suggested',
+      open: 'Open',
+      done: 'Done',
+      dismissed: 'Dismissed',
+    },
+  },
+  signOut: {
+    header: 'Sign out',
+    title: 'Sign out of this phone?',
+    safe: 'Your journal is saved in your account, and comes back when you sign in. The copy on this phone is erased.',
+    atRisk: 'Signing out erases this phone’s copy of your journal. Some of it isn’t anywhere else.',
+    section: 'Only on this phone',
+    offline:
+      'You’re offline. Go online first, and your changes and new recordings can reach your account.',
+    items: {
+      openRecording: { title: 'A recording in progress', subtitle: 'Stop and save it first' },
+      unprocessedRecordings: {
+        title_one: '1 session not yet processed',
+        title_other: '{{count}} sessions not yet processed',
+        subtitle: 'There may be no transcript without the audio',
+      },
+      changes: {
+        title_one: '1 change not yet synced',
+        title_other: '{{count}} changes not yet synced',
+        subtitle: 'Not in your account yet',
+      },
+      drafts: {
+        title_one: '1 draft',
+        title_other: '{{count}} drafts',
+        subtitle: 'Save a reflection to keep it',
+      },
+      processedRecordings: {
+        title_one: 'Audio of 1 session',
+        title_other: 'Audio of {{count}} sessions',
+        subtitle: 'Transcripts and key moments stay in your account',
+      },
+    },
+    confirm: 'Sign out',
+    confirmErase: 'Erase these and sign out',
+  },
+  deletion: {
+    header: 'Delete account',
+    title: 'Delete your account?',
+    message: 'This erases everything, for good. It can’t be undone.',
+    account: 'Your whole journal',
+    accountSubtitle: 'Transcripts, reflections, homework, moods and your sign-in',
+    phones: 'Everything on your phones',
+    phonesSubtitle: 'Audio, drafts and nudges. Another phone is erased when it next connects.',
+    subscriptionTitle: 'Your subscription is cancelled separately',
+    subscription:
+      'Deleting your account doesn’t stop Afterword Plus from renewing. Cancel it in your app store.',
+    noSubscription:
+      'If you ever subscribed to Plus, that’s cancelled separately in your app store.',
+    manageSubscription: 'Manage subscription',
+    acknowledge: 'I understand this can’t be undone',
+    confirm: 'Delete my account',
+    offline: 'You’re offline. Connect to the internet to delete your account.',
+    failed: 'We couldn’t confirm the deletion. Check your connection and try again.',
+    notices: {
+      title: 'Your account was deleted',
+      deleted: 'Your journal has been erased from Afterword and from this phone. Take care.',
+      deletedAppleLinked:
+        'Your journal has been erased from Afterword and from this phone. To finish, remove Afterword under Sign in with Apple in your Apple Account.',
+    },
+  },
+};

@@ -1,1 +1,32 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: {
+    device: 'Privacy and device',
+    week: 'Your week',
+    data: 'Your data',
+    help: 'Help and about',
+    account: 'Account',
+  },
+  haptics: 'Haptics',
+  timeZone: 'Time zone',
+  storage: 'Audio storage',
+  crisis: 'Crisis resources',
+  email: 'Signed in as',
+  password: 'Password',
+  footer: 'Afterword is a journal. It does not replace therapy, treatment or emergency care.',
+  appearance: {
+    title: 'Appearance',
+    theme: 'Theme',
+    themes: { system: 'Match phone', light: 'Light', dark: 'Dark' },
+    textSize: 'Text size',
+    textSizes: {
+      standard: 'Standard',
+      large: 'Large',
+      larger: 'Larger',
+      largest: 'Largest',
+    },
+    textSizeNote: 'This adds to the text size in your phone’s settings.',
+    previewLabel: 'Preview',
+    preview: 'What would you like to remember from this week?',
+  },
+};

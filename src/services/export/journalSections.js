@@ -1,0 +1,99 @@
+import { i18n } from '../../locales/i18n.js';
+import { formatDuration, formatOffset } from '../../utils/formatting.js';
+import { findGeneralPrompt } from '../prompts/generalPrompts.js';
+import { renderLink, renderText } from './journalHtml.js';
+
+function sortByField(rows, field) {
+  return [...rows].sort((a, b) => (a[field] < b[field] ? -1 : Number(a[field] > b[field])));
+}
+
+function groupByField(rows, field) {
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row[field])) groups.set(row[field], []);
+    groups.get(row[field]).push(row);
+  }
+  return groups;
+}
+
+function renderDetails(...details) {
+  return renderText('small', details.filter(Boolean).join(' · '));
+}
+
+/**
+ * Returns the sections of the readable journal, each `{ name, rows, render }` with its rows oldest
+ * first. `render(row)` returns the HTML fragments of one row. Every collection must be loaded.
+ */
+export function listJournalSections({ records, sessionsById, draftRows, dates }) {
+  const getRows = (collection) => records.getStore(collection).getState().records;
+  const momentsBySessionId = groupByField(getRows('keyMoments'), 'sessionId');
+  const mentionsBySourceId = groupByField(getRows('topicMentions'), 'sourceId');
+
+  function listTopics(sourceId) {
+    return (mentionsBySourceId.get(sourceId) ?? [])
+      .map(({ topicId }) => records.getLoaded('topics', topicId)?.name)
+      .filter(Boolean)
+      .join(', ');
+  }
+
+  function renderPrompt(promptId) {
+    if (!promptId) return '';
+    const prompt = records.getLoaded('prompts', promptId) ?? findGeneralPrompt(promptId);
+    return renderText('h3', prompt?.text);
+  }
+
+  const renderMoment = ({ startSec, quote, note }) =>
+    renderText('blockquote', quote) + renderDetails(formatOffset(startSec), note);
+
+  const renderSession = ({ session, title, transcriptPath, audioPath }) => [
+    renderText('h3', title),
+    renderDetails(
+      dates.formatInstant(session.recordedAt),
+      formatDuration(session.durationSec),
+      listTopics(session.id),
+    ),
+    ...sortByField(momentsBySessionId.get(session.id) ?? [], 'startSec').map(renderMoment),
+    renderLink(transcriptPath, i18n.t('privacy.journal.transcript')),
+    renderLink(audioPath, i18n.t('privacy.journal.audio')),
+  ];
+
+  const renderReflection = ({ id, createdAt, promptId, body }) => [
+    renderDetails(dates.formatInstant(createdAt), listTopics(id)),
+    renderPrompt(promptId),
+    renderText('p', body),
+  ];
+
+  const renderDraft = ({ updatedAt, promptId, text }) =>
+    renderReflection({ createdAt: updatedAt, promptId, body: text });
+
+  const renderHomework = ({ text, status, dueDate, doneAt }) => [
+    renderText('p', text),
+    renderDetails(
+      i18n.t(`privacy.journal.homeworkStatuses.${status}`),
+      doneAt && dates.formatInstant(doneAt),
+      dueDate && i18n.t('privacy.journal.due', { date: dates.formatDate(dueDate) }),
+    ),
+  ];
+
+  const renderMood = ({ face, localDate, note }) => [
+    renderDetails(dates.formatDate(localDate)),
+    renderText('h3', i18n.t(`common.faces.${face}`)),
+    renderText('p', note),
+  ];
+
+  const renderRecap = ({ occurrenceDate, summary, userNotes }) => [
+    renderDetails(dates.formatDate(occurrenceDate)),
+    renderText('p', summary),
+    renderText('p', userNotes),
+  ];
+
+  const listRows = (collection, dateField) => sortByField(getRows(collection), dateField);
+  return [
+    { name: 'sessions', rows: [...sessionsById.values()], render: renderSession },
+    { name: 'reflections', rows: listRows('reflections', 'createdAt'), render: renderReflection },
+    { name: 'drafts', rows: sortByField(draftRows, 'updatedAt'), render: renderDraft },
+    { name: 'homework', rows: listRows('homework', 'createdAt'), render: renderHomework },
+    { name: 'moodEntries', rows: listRows('moodEntries', 'at'), render: renderMood },
+    { name: 'recaps', rows: listRows('recaps', 'occurrenceDate'), render: renderRecap },
+  ];
+}
