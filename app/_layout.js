@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 import { useStore } from 'zustand';
+import { LockGate } from '../src/components/lock/LockGate.js';
+import { DeletionNotice } from '../src/components/privacy/DeletionNotice.js';
 import { FeedbackProvider } from '../src/components/shell/FeedbackProvider.js';
 import { useStackOptions } from '../src/components/shell/useStackOptions.js';
 import { useProfile } from '../src/hooks/useProfile.js';
@@ -14,21 +16,24 @@ export default function RootLayout() {
   // A profile that is missing from the cache is being fetched again, so it is not a new user.
   const needsOnboarding = useProfile()?.onboardedAt === null;
   return (
-    <FeedbackProvider>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={isSignedIn && !needsOnboarding}>
-          <Stack.Screen name="(journal)" />
-        </Stack.Protected>
-        <Stack.Protected guard={needsOnboarding}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn || isSignInRequired}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-      </Stack>
-    </FeedbackProvider>
+    <LockGate>
+      <FeedbackProvider>
+        <DeletionNotice />
+        <Stack screenOptions={useStackOptions()}>
+          <Stack.Protected guard={isSignedIn && !needsOnboarding}>
+            <Stack.Screen name="(journal)" />
+          </Stack.Protected>
+          <Stack.Protected guard={needsOnboarding}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn || isSignInRequired}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+        </Stack>
+      </FeedbackProvider>
+    </LockGate>
   );
 }

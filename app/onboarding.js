@@ -1,5 +1,6 @@
 import { getWeekday } from 'afterword-functions/domain/localDates';
 import { useState } from 'react';
+import { LockStep } from '../src/components/onboarding/LockStep.js';
 import { NudgeStep } from '../src/components/onboarding/NudgeStep.js';
 import { ScheduleStep } from '../src/components/onboarding/ScheduleStep.js';
 import { useAction } from '../src/hooks/useAction.js';
@@ -9,7 +10,7 @@ import { useServices } from '../src/hooks/useServices.js';
 import { completeOnboarding } from '../src/services/account/completeOnboarding.js';
 import { DEFAULT_NUDGE_PREFERENCE } from '../src/services/nudges/nudgePreference.js';
 
-const STEPS = [ScheduleStep, NudgeStep];
+const STEPS = [ScheduleStep, NudgeStep, LockStep];
 
 export default function OnboardingScreen() {
   const services = useServices();

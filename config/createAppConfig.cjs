@@ -3,6 +3,8 @@ const { join } = require('node:path');
 const LIGHT_BACKGROUND = '#E1F1FF';
 const DARK_BACKGROUND = '#0B1722';
 
+const FACE_ID_PURPOSE = 'Afterword uses Face ID to keep your journal locked to everyone but you.';
+
 /** Android permissions that libraries declare and the app does not use. */
 const BLOCKED_PERMISSIONS = [
   'android.permission.ACTIVITY_RECOGNITION',
@@ -44,7 +46,8 @@ function createPlugins() {
     resolvePath('plugins/withoutPushEntitlement.cjs'),
     ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: '#0468B0' }],
     resolvePath('plugins/withBackupExclusion.cjs'),
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_PURPOSE }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
     [
       '@kingstinct/react-native-healthkit',
       {

@@ -1,5 +1,7 @@
 // The production entry: every handler with its real adapters.
 import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
+import { createAccountFunctions } from './src/account/createAccountFunctions.js';
+import { createAppleRevoker } from './src/account/createAppleRevoker.js';
 import { connectAdmin } from './src/firestore/connectAdmin.js';
 import { createProcessingFunctions } from './src/processing/createProcessingFunctions.js';
 import { extractiveAnalyzer } from './src/processing/extractiveAnalyzer.js';
@@ -82,3 +84,13 @@ export const {
   transcriber: createMoonshineTranscriber({ loadRecognizer }),
   analyzer: extractiveAnalyzer,
 });
+
+const authApiKey = defineString('AUTH_API_KEY');
+
+export const { exportData, deleteAccount, getDeletionStatus, sweepDeletedAccounts } =
+  createAccountFunctions({
+    ...admin,
+    appleRevoker: createAppleRevoker({
+      getSettings: () => ({ apiKey: authApiKey.value(), bundleId: appStoreBundleId.value() }),
+    }),
+  });

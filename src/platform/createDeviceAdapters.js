@@ -13,6 +13,9 @@ import { linking } from './linking.js';
 import { locale } from './locale.js';
 import { logger } from './logger.js';
 import { createNetwork } from './network.js';
+import { biometrics } from './privacy/biometrics.js';
+import { screenPrivacy } from './privacy/screenPrivacy.js';
+import { sharing } from './privacy/sharing.js';
 import { keepAwake } from './recording/keepAwake.js';
 import { recorder } from './recording/recorder.js';
 import { secretStore } from './secretStore.js';
@@ -26,6 +29,7 @@ export function createDeviceAdapters() {
     audioPlayer,
     backButton,
     billing: createBilling(),
+    biometrics,
     clock,
     crypto,
     DateTimePicker,
@@ -40,7 +44,9 @@ export function createDeviceAdapters() {
     network: createNetwork(),
     nudgeSender: createNudgeSender(),
     recorder,
+    screenPrivacy,
     secretStore,
+    sharing,
     speechRecognizer,
   };
 }

@@ -1,5 +1,6 @@
 import { createAccount } from './account/createAccount.js';
 import { createSignIn } from './account/createSignIn.js';
+import { createAccountDeletion } from './accountDeletion/createAccountDeletion.js';
 import { createHaptics } from './createHaptics.js';
 import { openUserServices } from './openUserServices.js';
 import { createLocalStore } from './storage/createLocalStore.js';
@@ -18,7 +19,16 @@ export async function openServices(adapters) {
   });
   const haptics = createHaptics({ ...adapters, account });
   const signIn = createSignIn({ ...adapters, account });
-  const services = { ...adapters, deviceStore, preferences, account, signIn, haptics };
+  const accountDeletion = createAccountDeletion({ ...adapters, account });
+  const services = {
+    ...adapters,
+    deviceStore,
+    preferences,
+    account,
+    accountDeletion,
+    signIn,
+    haptics,
+  };
 
   await account.restore();
   return services;

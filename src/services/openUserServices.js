@@ -1,6 +1,8 @@
 import { createAppointments } from './appointments/createAppointments.js';
 import { createHomework } from './homework/createHomework.js';
 import { createDictation } from './dictation/createDictation.js';
+import { createDataExport } from './export/createDataExport.js';
+import { createLock } from './lock/createLock.js';
 import { createMood } from './mood/createMood.js';
 import { createNudges } from './nudges/createNudges.js';
 import { openCoreServices } from './openCoreServices.js';
@@ -52,6 +54,8 @@ const FEATURE_FACTORIES = {
   nudges: createNudges,
 
   // Privacy and the phone
+  lock: createLock,
+  dataExport: createDataExport,
 };
 
 export async function openUserServices({ adapters, user, api, accountStore }) {

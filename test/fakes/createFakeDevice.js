@@ -5,6 +5,7 @@ import { createFakeHealthStore } from './healthStore.js';
 import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
 import { createFakeBilling } from './createFakeBilling.js';
 import { createFakeIdentityProviders } from './identityProviders.js';
+import { createFakeBiometrics, createFakeScreenPrivacy, createFakeSharing } from './privacy.js';
 import { createFakeSpeechRecognizer } from './speechRecognizer.js';
 import { createFakeKeyValueStore, createFakeSecretStore } from './storage.js';
 import {
@@ -28,6 +29,7 @@ export function createFakeDevice() {
     audioPlayer: createFakeAudioPlayer(),
     backButton: createFakeBackButton(),
     billing: createFakeBilling(),
+    biometrics: createFakeBiometrics(),
     clock: createFakeClock(),
     clock,
     crypto: webCrypto,
@@ -44,7 +46,9 @@ export function createFakeDevice() {
     network: createFakeNetwork(),
     nudgeSender: createFakeNudgeSender(),
     recorder: createFakeRecorder({ fileSystem, clock }),
+    screenPrivacy: createFakeScreenPrivacy(),
     secretStore: createFakeSecretStore(),
+    sharing: createFakeSharing({ fileSystem }),
     speechRecognizer: createFakeSpeechRecognizer(),
   };
 }

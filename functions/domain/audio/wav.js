@@ -40,14 +40,14 @@ export function parseWavHeader(bytes) {
   return null;
 }
 
-/** Returns a 16 kHz mono WAV file of `sampleBytes`, in `PCM_ENCODING` or `MULAW_ENCODING`. */
-export function createWavFile(sampleBytes, { formatTag, bitsPerSample }) {
-  const bytes = new Uint8Array(WAV_HEADER_LENGTH + sampleBytes.length);
+/** Returns the header of a 16 kHz mono WAV file whose samples take `dataLength` bytes. */
+export function createWavHeader(dataLength, { formatTag, bitsPerSample }) {
+  const bytes = new Uint8Array(WAV_HEADER_LENGTH);
   const view = new DataView(bytes.buffer);
   const encoder = new TextEncoder();
   const bytesPerSample = bitsPerSample / 8;
   bytes.set(encoder.encode('RIFF'), 0);
-  view.setUint32(4, bytes.length - SECTION_HEADER_LENGTH, true);
+  view.setUint32(4, WAV_HEADER_LENGTH + dataLength - SECTION_HEADER_LENGTH, true);
   bytes.set(encoder.encode('WAVEfmt '), 8);
   view.setUint32(16, FORMAT_LENGTH, true);
   view.setUint16(20, formatTag, true);
@@ -57,7 +57,14 @@ export function createWavFile(sampleBytes, { formatTag, bitsPerSample }) {
   view.setUint16(32, bytesPerSample, true);
   view.setUint16(34, bitsPerSample, true);
   bytes.set(encoder.encode('data'), 36);
-  view.setUint32(40, sampleBytes.length, true);
+  view.setUint32(40, dataLength, true);
+  return bytes;
+}
+
+/** Returns a 16 kHz mono WAV file of `sampleBytes`, in `PCM_ENCODING` or `MULAW_ENCODING`. */
+export function createWavFile(sampleBytes, encoding) {
+  const bytes = new Uint8Array(WAV_HEADER_LENGTH + sampleBytes.length);
+  bytes.set(createWavHeader(sampleBytes.length, encoding));
   bytes.set(sampleBytes, WAV_HEADER_LENGTH);
   return bytes;
 }

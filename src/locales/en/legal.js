@@ -56,7 +56,7 @@ export const legal = {
       {
         icon: 'download-outline',
         title: 'It’s yours',
-        text: 'On any plan, you can export everything or delete your account in Settings. Deleting your account erases your journal from the server and this phone.',
+        text: 'On any plan, you can export everything or delete your account in Settings. An export is not encrypted. Deleting your account erases your journal from the server and this phone, and from your other phones when they next connect. Only a marker that the account was deleted remains, without your email or anything you wrote.',
       },
     ],
   },

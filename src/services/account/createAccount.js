@@ -10,7 +10,7 @@ const SIGNED_OUT_STATE = { user: null, userServices: null, isSignInRequired: fal
  *
  * `store` holds `user` (`{ uid, email }` or null), its `userServices` and `isSignInRequired`.
  */
-export function createAccount({ auth, functions, deviceStore, locale, openUserServices }) {
+export function createAccount({ auth, functions, deviceStore, locale, logger, openUserServices }) {
   const store = createStore(() => SIGNED_OUT_STATE);
   const runExclusively = pLimit(1);
 
@@ -21,12 +21,12 @@ export function createAccount({ auth, functions, deviceStore, locale, openUserSe
     return createApi({ uid, auth, functions, onRefusal });
   }
 
+  function openServicesOf(user) {
+    return openUserServices({ user, api: createUserApi(user.uid), accountStore: store });
+  }
+
   async function openUser(user, serverProfile) {
-    const userServices = await openUserServices({
-      user,
-      api: createUserApi(user.uid),
-      accountStore: store,
-    });
+    const userServices = await openServicesOf(user);
     if (serverProfile) await userServices.records.applyServerRecords('profile', [serverProfile]);
     userServices.start();
     store.setState({ user, userServices, isSignInRequired: false });
@@ -39,11 +39,20 @@ export function createAccount({ auth, functions, deviceStore, locale, openUserSe
     return userServices;
   }
 
+  /** The stored user goes last, so that the next launch repeats an interrupted erasure. */
+  async function eraseUser(userServices) {
+    await auth.signOut();
+    await userServices.erase();
+    await deviceStore.remove('user');
+  }
+
   /** Opens the journal of the user who was last signed in, with no network request. */
   function restore() {
     return runExclusively(async () => {
       const user = await deviceStore.get('user');
-      if (user !== null) await openUser(user);
+      if (user === null) return;
+      if (user.isSigningOut) await openServicesOf(user).then(eraseUser).catch(logger.error);
+      else await openUser(user);
     });
   }
 
@@ -68,10 +77,10 @@ export function createAccount({ auth, functions, deviceStore, locale, openUserSe
   /** Closes the journal and erases it from this phone. */
   function signOut() {
     return runExclusively(async () => {
-      const userServices = await closeUser();
-      await userServices?.erase();
-      await deviceStore.remove('user');
-      await auth.signOut();
+      const { user } = store.getState();
+      if (user === null) return;
+      await deviceStore.set('user', { ...user, isSigningOut: true });
+      await eraseUser(await closeUser());
     });
   }
 
