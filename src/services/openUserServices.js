@@ -42,8 +42,8 @@ const FEATURE_FACTORIES = {
 
   // Journal
   prompts: createPrompts,
-  reflections: createReflections,
   drafts: createDrafts,
+  reflections: createReflections,
   dictation: createDictation,
   mood: createMood,
   sleep: createSleep,
