@@ -17,8 +17,8 @@ export function connectDictation({ dictation, editor }) {
     const spokenText = joinTexts(transcript.finalText, transcript.interimText);
     if (transcript === previous.transcript || spokenText === '') return;
     const textToCaret = joinTexts(textBefore, spokenText);
-    editor.setText(joinTexts(textToCaret, textAfter));
     editor.setCaretIndex(textToCaret.length);
+    editor.setText(joinTexts(textToCaret, textAfter));
   }
 
   const unsubscribe = dictation.store.subscribe(handleChange);

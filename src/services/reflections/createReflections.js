@@ -1,9 +1,10 @@
 import { pickOwnerFields } from '../records/ownerFields.js';
+import { getDraftId } from './createDrafts.js';
 import { createTagger } from './createTagger.js';
 
 /** Saves reflections and session notes. A save is one outbox write, and tagging follows it. */
 export function createReflections(dependencies) {
-  const { records, clock } = dependencies;
+  const { records, drafts, clock } = dependencies;
   const { scheduleTagging, waitForTagging, start, stop } = createTagger(dependencies);
 
   async function insert(fields) {
@@ -26,11 +27,11 @@ export function createReflections(dependencies) {
     return reflection;
   }
 
-  /** Resolves to the removed reflection, which `restore` accepts. */
+  /** Also removes unsaved changes to the reflection, since they contain its text. */
   async function remove(id) {
-    const reflection = await records.remove('reflections', id);
+    await records.remove('reflections', id);
     scheduleTagging(id);
-    return reflection;
+    await drafts.remove(getDraftId({ reflectionId: id }));
   }
 
   /** Undoes `remove`. The reflection keeps its date and gets a new ID. */

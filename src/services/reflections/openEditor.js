@@ -96,6 +96,7 @@ export async function openEditor({ records, reflections, drafts, logger }, targe
   inspectText();
   return {
     store,
+    draftId,
     ...links,
     isNew: baseRecord === null,
     getCaretIndex,

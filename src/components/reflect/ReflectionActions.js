@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { SPACING } from '../../theme/metrics.js';
+import { ListGroup, ListRow, SwitchRow } from '../ui/index.js';
+
+export function ReflectionActions({ reflection, onDelete }) {
+  const { t } = useTranslation();
+  const { reflections, haptics } = useServices();
+  const [setBringUp] = useAction((isOn) => {
+    haptics.play('selection');
+    return reflections.setBringUp(reflection.id, isOn);
+  });
+  return (
+    <ListGroup style={styles.group}>
+      <SwitchRow
+        icon="bookmark-outline"
+        title={t('reflect.detail.bringUp')}
+        subtitle={t('reflect.detail.bringUpHint')}
+        isOn={reflection.bringUpAt !== null}
+        onChange={setBringUp}
+      />
+      <ListRow
+        icon="trash-outline"
+        title={t('common.delete')}
+        isDestructive
+        trailing={null}
+        onPress={onDelete}
+      />
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { marginTop: SPACING.md },
+});
