@@ -37,7 +37,7 @@ export const scenes = {
     await press('All time', 'tab');
     await press(/^Low, \d+ check-ins/);
     await capture('history-filtered', { height: 1600 });
-    await press(/Session day$/);
+    await press(/(Good|Okay|Low|Great|Awful), Session day$/);
     await capture('day');
     await press(/^\w+, .*\d:\d\d/);
     await capture('edit');

@@ -38,6 +38,7 @@ export function CalendarDay({ localDate, face, isDimmed, hasSession }) {
     face ? t(`common.faces.${face}`) : t('mood.calendar.noEntry'),
     ...(hasSession ? [t('mood.calendar.sessionDay')] : []),
   ].join(', ');
+  const fill = { backgroundColor: colors.surfaceMuted };
   const ring = { boxShadow: `0 0 0 1.5px ${colors.surface}, 0 0 0 3.5px ${colors.primary}` };
   return (
     <Touchable
@@ -48,7 +49,7 @@ export function CalendarDay({ localDate, face, isDimmed, hasSession }) {
       }
       style={styles.cell}
     >
-      <View style={[styles.disc, { backgroundColor: colors.surfaceMuted }, isToday && ring]}>
+      <View style={[styles.disc, face === null && fill, isToday && ring]}>
         {face === null ? (
           number
         ) : (

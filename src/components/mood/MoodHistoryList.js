@@ -40,13 +40,13 @@ export function MoodHistoryList({ header, entries }) {
         selectedFace={selectedFace}
         onToggleFace={history.toggleFace}
       />
-      <MoodTrendCard entries={history.periodEntries} />
       <MoodCalendar
         month={month}
         entries={history.monthEntries}
         selectedFace={selectedFace}
         onChangeMonth={history.setMonth}
       />
+      <MoodTrendCard period={period} entries={history.periodEntries} />
       {selectedFace === null ? (
         <SectionHeader title={t('mood.history.monthList', { month: formatMonth(month, today) })} />
       ) : (

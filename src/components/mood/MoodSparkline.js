@@ -27,6 +27,7 @@ export function MoodSparkline({ days, height = 72 }) {
   const getY = ({ score }) => INSET + (1 - score / MAX_SCORE) * (height - 2 * INSET);
   const curve = smoothPoints(points).map((point) => `${getX(point)} ${getY(point)}`);
   const line = `M${curve.join('L')}`;
+  const hasLine = points.length > 1;
   const guides = [0, MAX_SCORE / 2, MAX_SCORE].map((score) => `M0 ${getY({ score })}H${width}`);
   const label = t('mood.trend.chart', {
     firstFace: t(`common.faces.${getFace(days[0])}`),
@@ -52,30 +53,26 @@ export function MoodSparkline({ days, height = 72 }) {
             </LinearGradient>
           </Defs>
           <Path d={guides.join('')} stroke={colors.border} strokeDasharray="3 5" />
-          {points.length > 1 && (
-            <>
-              <Path d={`${line}V${height}H${INSET}Z`} fill={`url(#${gradientId})`} />
-              <Path
-                d={line}
-                fill="none"
-                stroke={colors.primary}
-                strokeWidth={2.5}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </>
-          )}
+          {hasLine && <Path d={`${line}V${height}H${INSET}Z`} fill={`url(#${gradientId})`} />}
           {points.map((point) => (
             <Circle
               key={point.position}
               cx={getX(point)}
               cy={getY(point)}
-              r={points.length > 16 ? 4.5 : 6.5}
+              r={points.length > 16 ? 4 : 6}
               fill={colors.mood[getFace(point)]}
-              stroke={colors.surface}
-              strokeWidth={1.5}
             />
           ))}
+          {hasLine && (
+            <Path
+              d={line}
+              fill="none"
+              stroke={colors.primary}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )}
         </Svg>
       )}
     </View>

@@ -13,7 +13,7 @@ const AXIS_FACES = ['great', 'okay', 'awful'];
 const AXIS_TYPE = { fontSize: 12, lineHeight: 16, maxScale: 1.2 };
 
 /** The trend line of `entries`, with a finding when the data supports one. */
-export function MoodTrendCard({ entries }) {
+export function MoodTrendCard({ period, entries }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const { days, direction } = useMemo(() => getMoodTrend(entries), [entries]);
@@ -22,7 +22,7 @@ export function MoodTrendCard({ entries }) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Text variant="sectionLabel" color="textSecondary">
-          {t('mood.trend.title')}
+          {t('mood.trend.title', { period: t(`mood.periods.${period}`) })}
         </Text>
         {direction && <Text variant="bodyStrong">{t(`mood.trend.${direction}`)}</Text>}
       </View>

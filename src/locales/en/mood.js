@@ -84,7 +84,7 @@ export const mood = {
     add: 'Add a check-in',
   },
   trend: {
-    title: 'Over time',
+    title: 'Trend · {{period}}',
     rising: 'Your later days have felt better than the earlier ones.',
     falling: 'Your later days have felt harder than the earlier ones.',
     steady: 'Your mood has been fairly steady.',

@@ -23,7 +23,7 @@ export function getTrendPoints(days) {
 
 /** Samples a Gaussian-weighted mean of `points`, which never leaves the range of their scores. */
 export function smoothPoints(points) {
-  const bandwidth = Math.max(0.05, 0.5 / points.length);
+  const bandwidth = Math.max(0.065, 0.5 / points.length);
   return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => {
     const position = index / CURVE_SEGMENT_COUNT;
     const weights = points.map((point) =>
