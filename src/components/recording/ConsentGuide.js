@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { HaloIcon, Icon, Text } from '../ui/index.js';
 
 function Fact({ icon, text }) {
@@ -17,9 +18,10 @@ function Fact({ icon, text }) {
 /** How to ask the therapist, and where the audio goes. */
 export function ConsentGuide() {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.guide}>
-      <HaloIcon icon="chatbubbles" size={116} />
+      {!isLargeText && <HaloIcon icon="chatbubbles" />}
       <Text variant="title" align="center">
         {t('recording.consent.title')}
       </Text>

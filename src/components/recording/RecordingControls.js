@@ -41,7 +41,7 @@ function Control({ name, isBusy = false, onPress }) {
           <Icon name={icon} size={size * 0.4} color={color} />
         )}
       </View>
-      <Text variant="caption" color="textSecondary" typography={{ maxScale: 1.3 }} align="center">
+      <Text variant="caption" color="textSecondary" typography={{ maxScale: 1.1 }} align="center">
         {label}
       </Text>
     </Touchable>
