@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { idSchema } from '../../domain/fieldSchemas.js';
@@ -9,9 +10,8 @@ import { sweepDeletedAccounts } from './sweepDeletedAccounts.js';
 
 const DELETION_OPTIONS = { timeoutSeconds: 540, memory: '512MiB' };
 
-/** `dependencies` are those of `connectAdmin`, and `appleRevoker`. */
-export function createAccountFunctions(dependencies) {
-  const { auth, firestore } = dependencies;
+export function createAccountFunctions({ auth, firestore, clock, appleRevoker }) {
+  const dependencies = { auth, firestore, clock, appleRevoker, logger };
   return {
     exportData: createUserEndpoint({
       auth,

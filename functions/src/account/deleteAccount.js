@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions';
 import { getUserRef } from '../firestore/userRecords.js';
 import { HttpError } from '../http/HttpError.js';
 import { getDeletionMarkerRef } from './deletionMarkers.js';
@@ -24,7 +23,7 @@ function assertRecentSignIn(token, now) {
  * Resolves to whether Sign in with Apple stays linked. `code` is undefined until the phone has
  * asked Apple, and null on a phone that cannot. A failure at Apple never blocks the deletion.
  */
-async function revokeAppleSignIn({ auth, appleRevoker }, { uid, idToken, code }) {
+async function revokeAppleSignIn({ auth, appleRevoker, logger }, { uid, idToken, code }) {
   const { providerData } = await auth.getUser(uid);
   if (!providerData.some(({ providerId }) => providerId === 'apple.com')) return false;
   if (code === undefined) {

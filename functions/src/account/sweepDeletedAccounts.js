@@ -1,4 +1,3 @@
-import { logger } from 'firebase-functions';
 import { getDeletionMarkersRef } from './deletionMarkers.js';
 import { eraseAccount } from './eraseAccount.js';
 
@@ -6,7 +5,7 @@ const BATCH_SIZE = 100;
 
 /** Finishes interrupted deletions, and removes what a running function wrote during one. */
 export async function sweepDeletedAccounts(dependencies) {
-  const { firestore, clock } = dependencies;
+  const { firestore, clock, logger } = dependencies;
   const { docs: markers } = await getDeletionMarkersRef(firestore)
     .where('sweepAt', '<=', clock.now().toISOString())
     .limit(BATCH_SIZE)
