@@ -33,7 +33,8 @@ export async function renderApp(phone, url) {
 /** Presses the control with this accessible `name` once it is on screen and enabled. */
 export async function press(name, role = 'button') {
   const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited, since it may be waiting for the answer to a dialog.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function typeText(label, text) {
