@@ -70,7 +70,7 @@ export default function SessionsRoute() {
       getItemType={(item) => (item.session ? 'session' : 'month')}
       renderItem={({ item }) =>
         item.session ? (
-          <SessionRow session={item.session} topics={getTopics(item.id)} />
+          <SessionRow session={item.session} topics={getTopics(item.session)} />
         ) : (
           <SectionHeader title={formatLocalDate(item.monthStartDate, 'MMMM yyyy')} />
         )

@@ -5,23 +5,25 @@ import { useAction } from '../../hooks/useAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { formatOffset } from '../../utils/formatting.js';
 import { Card, Icon, IconButton, Text } from '../ui/index.js';
 import { OffsetChip } from './OffsetChip.js';
 import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 
 /** A longer note gets its own line. */
-const MAX_INLINE_NOTE_LENGTH = 28;
+const MAX_INLINE_NOTE_LENGTH = 32;
 
 export function KeyMomentCard({ moment, hasAudio, onOpenOffset }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isLargeText } = useTheme();
   const { records, clock } = useServices();
   const { choose } = useFeedback();
   const removeMoment = useUndoableRemoval('keyMoments');
   const quote = t('sessions.moments.quote', { quote: moment.quote });
   const note = moment.note || t(`sessions.moments.sources.${moment.source}`);
-  const isNoteInline = note.length <= MAX_INLINE_NOTE_LENGTH;
+  const isNoteInline = !isLargeText && note.length <= MAX_INLINE_NOTE_LENGTH;
   const setBringUpAt = (bringUpAt) => records.update('keyMoments', moment.id, { bringUpAt });
 
   const handlers = {
@@ -55,15 +57,14 @@ export function KeyMomentCard({ moment, hasAudio, onOpenOffset }) {
         </View>
       )}
       <Text variant="quote">{quote}</Text>
-      {!isNoteInline && <Text color="textSecondary">{note}</Text>}
+      {!isNoteInline && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
       <View style={styles.row}>
         <OffsetChip offsetSec={moment.startSec} hasAudio={hasAudio} onOpenOffset={onOpenOffset} />
-        <Text
-          variant="caption"
-          typography={{ maxScale: 1.3 }}
-          color="textSecondary"
-          style={styles.fill}
-        >
+        <Text variant="caption" color="textSecondary" style={styles.fill}>
           {isNoteInline && note}
         </Text>
         <IconButton

@@ -34,7 +34,12 @@ export function PlayerBar({ sessionId, durationSec, segments }) {
   }
 
   return (
-    <View style={[styles.bar, { backgroundColor: colors.surface, paddingBottom }]}>
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom },
+      ]}
+    >
       {noticeKey && (
         <Text
           role="alert"
@@ -73,7 +78,12 @@ export function PlayerBar({ sessionId, durationSec, segments }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, gap: SPACING.xs },
+  bar: {
+    borderTopWidth: 1,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    gap: SPACING.xs,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.xs },
   time: { minWidth: 38, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -12,9 +12,12 @@ export function ProcessingCard({ progress }) {
   const { status, chunkCount, uploadedCount, transcribedCount, failedChunkIndex } = progress;
   const isRunning = RUNNING_STATUSES.includes(status);
   const isRecording = status === 'recording';
+  // A chunk is one minute, but a short last chunk must not contradict the duration shown.
+  const minuteCount = progress.hasAudio
+    ? Math.max(1, Math.round(progress.durationSec / 60))
+    : chunkCount;
   const pendingStep = { state: 'pending', detail: t('sessions.steps.upNext') };
 
-  /** A chunk is one minute, so chunk counts read as minutes. */
   function describeChunkStep({ doneCount, hasStarted }) {
     if (doneCount >= chunkCount && !isRecording) {
       return { state: 'done', detail: t('sessions.steps.done') };
@@ -23,7 +26,7 @@ export function ProcessingCard({ progress }) {
     const detailKey = isRunning ? 'sessions.steps.progress' : 'sessions.steps.paused';
     return {
       state: 'active',
-      detail: t(detailKey, { doneCount, count: chunkCount }),
+      detail: t(detailKey, { doneCount: Math.min(doneCount, minuteCount), count: minuteCount }),
       fraction: doneCount / Math.max(chunkCount, 1),
     };
   }

@@ -10,7 +10,7 @@ const STATE_ICONS = {
 
 /** `state` is `done`, `active`, `pending` or `failed`. An active step shows `icon`. */
 export function ProcessingStep({ title, detail, state, icon, fraction }) {
-  const hasBar = fraction !== undefined && (state === 'active' || state === 'failed');
+  const hasBar = fraction !== undefined;
   return (
     <View style={styles.step}>
       <Icon size={26} {...(STATE_ICONS[state] ?? { name: icon })} />

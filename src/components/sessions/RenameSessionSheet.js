@@ -25,7 +25,6 @@ export function RenameSessionSheet({ session }) {
         value={title}
         error={isEmpty ? t('sessions.rename.empty') : undefined}
         characterLimit={MAX_LABEL_LENGTH}
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={setEditedTitle}

@@ -15,7 +15,7 @@ export function SessionMenuButton({ session }) {
   const { records } = useServices();
   const { choose, showToast } = useFeedback();
   const getTitle = useSessionTitles();
-  const topics = useSessionTopics()(session.id);
+  const topics = useSessionTopics()(session);
   const removeMention = useUndoableRemoval('topicMentions');
   const deleteSession = useSessionDeletion(session.id);
 

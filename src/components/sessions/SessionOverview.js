@@ -5,6 +5,7 @@ import { useSessionTopics } from '../../hooks/sessions/useSessionTopics.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { CrisisCard } from '../crisis/CrisisCard.js';
 import { Banner, Chip, SegmentedControl } from '../ui/index.js';
 import { AudioNotice } from './AudioNotice.js';
@@ -15,7 +16,8 @@ const VIEWS = ['highlights', 'transcript'];
 export function SessionOverview({ session, progress, view, onChangeView }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const topics = useSessionTopics()(session.id);
+  const { isLargeText } = useTheme();
+  const topics = useSessionTopics()(session);
   const { records } = useServices();
   const [dismissCrisisCard] = useAction(() =>
     records.update('sessions', session.id, { isCrisisCardDismissed: true }),
@@ -23,7 +25,7 @@ export function SessionOverview({ session, progress, view, onChangeView }) {
   return (
     <>
       {topics.length > 0 && (
-        <View style={styles.topics}>
+        <View style={[styles.topics, isLargeText && styles.largeTopics]}>
           {topics.map(({ mention, topic }) => (
             <Chip
               key={mention.id}
@@ -53,4 +55,5 @@ export function SessionOverview({ session, progress, view, onChangeView }) {
 const styles = StyleSheet.create({
   // Each chip's 44 pt target already spaces the rows.
   topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -6 },
+  largeTopics: { rowGap: SPACING.sm, marginVertical: 0 },
 });

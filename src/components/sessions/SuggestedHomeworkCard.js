@@ -68,7 +68,13 @@ export function SuggestedHomeworkCard({ item, hasAudio, onOpenOffset }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,7 +26,7 @@ export const sessions = {
   list: {
     search: 'Search',
     emptyTitle: 'Your sessions will gather here',
-    emptyMessage: 'Record one, and come back to the moments that mattered whenever you like.',
+    emptyMessage: 'Record one, and come back to the moments that mattered.',
     record: 'Record a session',
   },
   missing: {
@@ -87,6 +87,7 @@ export const sessions = {
     allowResurfacing: 'Let this come back',
     delete: 'Delete session',
   },
+  discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
   rename: { title: 'Rename session', label: 'Title', empty: 'Give this session a title.' },
   removeTopic: {
     title: 'Which topic doesn’t fit?',
@@ -163,7 +164,7 @@ export const sessions = {
     skip: '{{seconds}} s',
     skipBack: 'Back {{seconds}} seconds',
     skipForward: 'Forward {{seconds}} seconds',
-    rate: '{{rate}}× speed',
+    rate: '{{rate}}×',
     rateLabel: 'Speed, {{rate}} times',
     whileRecording: 'You can listen once your recording has stopped.',
     failed: 'This part can’t be played. Try again, or skip past it.',

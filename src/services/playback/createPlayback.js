@@ -11,7 +11,7 @@ const CLOSED_STATE = { sessionId: null, positionSec: 0, isPlaying: false, hasFai
  * `store` holds `sessionId`, `positionSec`, `isPlaying`, `hasFailed` and `rate`.
  */
 export function createPlayback(dependencies) {
-  const { recording, localRecordings, fileSystem, appState, logger } = dependencies;
+  const { recording, localRecordings, fileSystem, appState, keepAwake, logger } = dependencies;
   const store = createStore(() => ({ ...CLOSED_STATE, rate: 1 }));
   let player = null;
   let playCount = 0;
@@ -23,6 +23,7 @@ export function createPlayback(dependencies) {
     store.setState({ isPlaying: false, ...changes });
   }
 
+  const isRecording = () => recording.store.getState().status !== 'idle';
   const pause = () => closePlayer({});
   const close = () => closePlayer(CLOSED_STATE);
 
@@ -40,8 +41,7 @@ export function createPlayback(dependencies) {
 
   /** Playback changes the audio mode, which would end a recording. */
   function canPlay(sessionId) {
-    const isRecording = recording.store.getState().status !== 'idle';
-    return !isRecording && localRecordings.get(sessionId)?.chunkCount > 0;
+    return !isRecording() && localRecordings.get(sessionId)?.chunkCount > 0;
   }
 
   function clampPosition(sessionId, positionSec) {
@@ -82,18 +82,25 @@ export function createPlayback(dependencies) {
     player?.setRate(rate);
   }
 
+  /** A screen that locks would pause playback. During a recording the recorder owns the setting. */
+  function updateKeepAwake({ isPlaying }, previousState) {
+    if (isPlaying === previousState.isPlaying || isRecording()) return;
+    keepAwake.setActive(isPlaying).catch(logger.error);
+  }
+
   function start() {
     // A crash during playback leaves decrypted files behind.
     fileSystem.removeDirectory(PLAYBACK_DIRECTORY);
     unsubscribers = [
-      recording.store.subscribe(({ status }) => status !== 'idle' && pause()),
+      store.subscribe(updateKeepAwake),
+      recording.store.subscribe(() => isRecording() && pause()),
       appState.subscribe((state) => state === 'background' && pause()),
     ];
   }
 
   function stop() {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
     close();
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
   return { store, play, pause, seek, setRate, close, start, stop };

@@ -22,7 +22,7 @@ export function groupSessionsByMonth(sessions, timeZone) {
   return items;
 }
 
-/** Returns a map from session ID to its `[{ mention, topic }]`, ordered by topic name. */
+/** Returns a map from session ID to its `[{ mention, topic }]`. */
 export function groupTopicsBySession(mentions, topics) {
   const topicsById = new Map(topics.map((topic) => [topic.id, topic]));
   const topicsBySessionId = new Map();
@@ -30,8 +30,19 @@ export function groupTopicsBySession(mentions, topics) {
     if (mention.sourceType !== 'session' || !topicsById.has(mention.topicId)) continue;
     const entries = topicsBySessionId.get(mention.sourceId) ?? [];
     entries.push({ mention, topic: topicsById.get(mention.topicId) });
-    entries.sort((a, b) => (a.topic.name < b.topic.name ? -1 : 1));
     topicsBySessionId.set(mention.sourceId, entries);
   }
   return topicsBySessionId;
+}
+
+/** Mentions carry no score, but the default title names the strongest topics, so those go first. */
+export function sortTopics(entries, { defaultTitle }) {
+  const title = defaultTitle?.toLowerCase() ?? '';
+  function getRank({ topic }) {
+    const titleIndex = title.indexOf(topic.name.toLowerCase());
+    return titleIndex === -1 ? title.length : titleIndex;
+  }
+  return [...entries].sort(
+    (a, b) => getRank(a) - getRank(b) || (a.topic.name < b.topic.name ? -1 : 1),
+  );
 }

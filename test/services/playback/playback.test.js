@@ -124,6 +124,15 @@ test('leaving the app pauses playback', async () => {
   expect(playback.store.getState().isPlaying).toBe(false);
 });
 
+test('the screen stays awake only while audio plays', async () => {
+  const { playback } = await startPlayback(0);
+  const wasActive = device.keepAwake.isActive;
+
+  playback.pause();
+
+  expect([wasActive, device.keepAwake.isActive]).toEqual([true, false]);
+});
+
 test('nothing plays during a recording', async () => {
   const { playback, sessionId } = await openPlayback();
   await device.recording.begin({ appointmentId: null });
