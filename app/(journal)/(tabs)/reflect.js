@@ -1,3 +1,4 @@
+import { sortNewestFirst } from 'afterword-functions/domain/recap';
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import {
 } from '../../../src/components/ui/index.js';
 import { useRecords } from '../../../src/hooks/useRecords.js';
 import { useRefresh } from '../../../src/hooks/useRefresh.js';
-import { sortNewestFirst } from '../../../src/services/reflections/sortNewestFirst.js';
 
 function renderReflection({ item }) {
   return <ReflectionCard reflection={item} />;

@@ -28,6 +28,7 @@ export const scenes = {
     await speak(page, 'Next time I want to say that I’ll check and come back to');
     await page.getByText('Draft saved').waitFor();
     await capture('dictation');
+    await speak(page, 'Next time I want to say that I’ll check and come back to my boss.');
     await press('Stop dictating');
     await press('Save');
     await press('Bring this up', 'switch');

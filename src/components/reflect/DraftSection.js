@@ -1,10 +1,10 @@
+import { sortNewestFirst } from 'afterword-functions/domain/recap';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDrafts } from '../../hooks/reflect/useDrafts.js';
 import { usePrompt } from '../../hooks/reflect/usePrompts.js';
 import { getPreview } from '../../services/reflections/excerpts.js';
-import { sortNewestFirst } from '../../services/reflections/sortNewestFirst.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { Card, Icon, IconBadge, SectionHeader, Text } from '../ui/index.js';

@@ -7,8 +7,8 @@ import { useTypography } from '../../theme/useTypography.js';
 import { WRITING_TYPOGRAPHY } from './writingTypography.js';
 
 /**
- * An uncontrolled input that scrolls by itself. A keystroke renders nothing and sends no text back
- * to the native view, which keeps typing smooth in a very long reflection.
+ * An uncontrolled input that scrolls by itself. A keystroke does not render the screen or send the
+ * text back to the native view, which keeps typing smooth in a very long reflection.
  */
 export function EditorInput({ editor, autoFocus }) {
   const { t } = useTranslation();

@@ -51,6 +51,7 @@ export function EditorNotices({ editor }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  // The padding leaves room for a card's shadow, and the margin takes that room back.
+  scroller: { flexGrow: 0, flexShrink: 1, marginBottom: -SPACING.md },
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
 });

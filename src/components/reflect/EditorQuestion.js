@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { usePrompt } from '../../hooks/reflect/usePrompts.js';
+import { usePrompt, usePromptSource } from '../../hooks/reflect/usePrompts.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { Text } from '../ui/index.js';
@@ -14,6 +14,7 @@ export function EditorQuestion({ kind, promptId, isCompact }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const prompt = usePrompt(promptId);
+  const source = usePromptSource(prompt);
   const isNote = kind === 'sessionNote';
   const question =
     prompt?.text ?? t(isNote ? 'reflect.editor.noteTitle' : 'reflect.freeWriting.title');
@@ -28,8 +29,8 @@ export function EditorQuestion({ kind, promptId, isCompact }) {
   const isLong = isLargeText || question.length > MAX_TITLE_LENGTH;
   return (
     <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
-      {prompt && <PromptOrigin prompt={prompt} />}
-      <Text role="heading" variant={isLong ? 'heading' : 'title'}>
+      {prompt && !isLargeText && <PromptOrigin prompt={prompt} source={source} />}
+      <Text role="heading" variant={isLong ? 'heading' : 'title'} typography={{ maxScale: 1.4 }}>
         {question}
       </Text>
       {isNote && (

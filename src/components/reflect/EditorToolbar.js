@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices.js';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { LevelBars } from '../recording/LevelBars.js';
 import { IconButton, Text } from '../ui/index.js';
@@ -12,6 +12,7 @@ import { DictationButton } from './DictationButton.js';
 import { DiscardButton } from './DiscardButton.js';
 
 const BUTTON_SIZE = 72;
+const COMPACT_BUTTON_SIZE = 48;
 const LEVEL_BAR_COUNT = 21;
 const LEVEL_HEIGHT = 32;
 
@@ -45,7 +46,7 @@ export function EditorToolbar({ editor, isListening, isCompact, onDictate }) {
         />
         <DictationButton
           isListening={isListening}
-          size={isCompact ? MIN_TARGET_SIZE : BUTTON_SIZE}
+          size={isCompact || isLargeText ? COMPACT_BUTTON_SIZE : BUTTON_SIZE}
           isDisabled={isRecordingOpen}
           onPress={isListening ? dictation.finish : onDictate}
         />

@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { usePromptSource } from '../../hooks/reflect/usePrompts.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { SPACING } from '../../theme/metrics.js';
 import { Chip, Text } from '../ui/index.js';
 
-/** The topic of a prompt and the session that it comes from. */
-export function PromptOrigin({ prompt }) {
+/** The topic of a prompt beside `source`, which says where it comes from. */
+export function PromptOrigin({ prompt, source }) {
   const topic = useRecord('topics', prompt.themeId);
-  const source = usePromptSource(prompt);
   return (
     <View style={styles.row}>
       {topic && <Chip label={topic.name} pastelColor={topic.color} />}

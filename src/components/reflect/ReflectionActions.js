@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsInNextRecap } from '../../hooks/reflect/useIsInNextRecap.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -8,6 +9,7 @@ import { ListGroup, ListRow, SwitchRow } from '../ui/index.js';
 export function ReflectionActions({ reflection, onDelete }) {
   const { t } = useTranslation();
   const { reflections, haptics } = useServices();
+  const isInNextRecap = useIsInNextRecap(reflection.bringUpAt);
   const [setBringUp] = useAction((isOn) => {
     haptics.play('selection');
     return reflections.setBringUp(reflection.id, isOn);
@@ -18,7 +20,7 @@ export function ReflectionActions({ reflection, onDelete }) {
         icon="bookmark-outline"
         title={t('reflect.detail.bringUp')}
         subtitle={t('reflect.detail.bringUpHint')}
-        isOn={reflection.bringUpAt !== null}
+        isOn={isInNextRecap}
         onChange={setBringUp}
       />
       <ListRow

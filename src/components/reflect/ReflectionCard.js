@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsInNextRecap } from '../../hooks/reflect/useIsInNextRecap.js';
 import { usePrompt } from '../../hooks/reflect/usePrompts.js';
 import { useReflectionTopics } from '../../hooks/reflect/useReflectionTopics.js';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
@@ -15,7 +16,8 @@ export function ReflectionCard({ reflection }) {
   const { formatRelativeDate, formatTime } = useDateFormat();
   const prompt = usePrompt(reflection.promptId);
   const topics = useReflectionTopics(reflection.id);
-  const { createdAt, bringUpAt } = reflection;
+  const isInNextRecap = useIsInNextRecap(reflection.bringUpAt);
+  const { createdAt } = reflection;
   const title = reflection.kind === 'sessionNote' ? t('reflect.kinds.sessionNote') : prompt?.text;
   return (
     <Card onPress={() => router.push(`/reflection/${reflection.id}`)} style={styles.card}>
@@ -31,12 +33,12 @@ export function ReflectionCard({ reflection }) {
         </Text>
       )}
       <Text numberOfLines={3}>{getPreview(reflection.body)}</Text>
-      {(topics.length > 0 || bringUpAt) && (
+      {(topics.length > 0 || isInNextRecap) && (
         <View style={styles.chips}>
           {topics.map((topic) => (
             <Chip key={topic.id} label={topic.name} pastelColor={topic.color} />
           ))}
-          {bringUpAt && <Chip icon="bookmark" label={t('reflect.detail.bringUpLabel')} />}
+          {isInNextRecap && <Chip icon="bookmark" label={t('reflect.detail.bringUpLabel')} />}
         </View>
       )}
     </Card>

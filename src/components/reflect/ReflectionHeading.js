@@ -49,6 +49,6 @@ export function ReflectionHeading({ reflection }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2 },
+  heading: { gap: 2, paddingTop: SPACING.sm },
   topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

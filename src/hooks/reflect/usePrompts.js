@@ -31,7 +31,7 @@ export function usePrompt(promptId) {
 export function usePromptSource(prompt) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const session = useRecord('sessions', prompt.sourceSessionId);
+  const session = useRecord('sessions', prompt?.sourceSessionId);
   if (!session) return t('reflect.prompt.general');
   return t('reflect.prompt.fromSession', { date: formatDate(session.recordedAt) });
 }

@@ -2,7 +2,10 @@ export const nudges = {
   title: 'Nudges',
   off: 'Off',
   blocked: 'Not allowed',
-  intro: 'A gentle reminder of your homework or a recent topic, at most twice a day.',
+  intro: {
+    title: 'Carry it into your week',
+    message: 'A gentle reminder of your homework or a recent topic, at most twice a day.',
+  },
   times: {
     first: 'Time',
     second: 'Second time',
@@ -22,8 +25,8 @@ export const nudges = {
     homework: 'Take a ten-minute walk after lunch',
   },
   schedule: {
-    next: 'Next nudge: {{date}} at {{time}}. They stay silent while you record.',
-    waiting: 'Nudges begin once you have open homework or a recent topic.',
+    next: 'Next nudge: {{date}} at {{time}}.\nThey stay silent while you record.',
+    waiting: 'Nudges begin with your next homework or topic.',
   },
   permission: {
     title: 'Nudges can’t reach you',

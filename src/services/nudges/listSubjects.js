@@ -1,6 +1,6 @@
+import { sortNewestFirst } from 'afterword-functions/domain/recap';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 import { getResurfaceableSessionIds, listOpenPrompts } from '../prompts/openPrompts.js';
-import { sortNewestFirst } from '../reflections/sortNewestFirst.js';
 
 const RECENT_MS = 21 * 86_400_000;
 const MAX_THEME_SUBJECT_COUNT = 4;

@@ -1,6 +1,6 @@
 import { countDaysBetween } from 'afterword-functions/domain/localDates';
+import { sortNewestFirst } from 'afterword-functions/domain/recap';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
-import { sortNewestFirst } from '../reflections/sortNewestFirst.js';
 import { listGeneralPrompts } from './generalPrompts.js';
 
 /** The prompts of three sessions. Older unanswered ones expire instead of accumulating. */
