@@ -1,8 +1,45 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Greeting } from '../../../src/components/home/Greeting.js';
+import { HomeHero } from '../../../src/components/home/HomeHero.js';
+import { PrivacyNote } from '../../../src/components/home/PrivacyNote.js';
+import { Confetti } from '../../../src/components/homework/Confetti.js';
+import { HomeworkSection } from '../../../src/components/homework/HomeworkSection.js';
+import { CheckInCard } from '../../../src/components/mood/CheckInCard.js';
+import { RecoveredRecordingCard } from '../../../src/components/recording/RecoveredRecordingCard.js';
+import { TodayPromptCard } from '../../../src/components/reflect/TodayPromptCard.js';
+import { ProcessingSessionCard } from '../../../src/components/sessions/ProcessingSessionCard.js';
 import { TabHeader } from '../../../src/components/shell/TabHeader.js';
-import { Screen } from '../../../src/components/ui/index.js';
+import { AllowanceNotice } from '../../../src/components/subscription/AllowanceNotice.js';
+import { IconButton, Screen } from '../../../src/components/ui/index.js';
+import { useHomeworkCompletion } from '../../../src/hooks/homework/useHomeworkCompletion.js';
+import { useRefresh } from '../../../src/hooks/useRefresh.js';
 
-export default function TabScreen() {
+export default function HomeScreen() {
   const { t } = useTranslation();
-  return <Screen isTab header={<TabHeader title={t('common.tabs.index')} />} />;
+  const router = useRouter();
+  const { completionCount, completeItemWithToast } = useHomeworkCompletion();
+  const settingsButton = (
+    <IconButton
+      icon="settings-outline"
+      label={t('home.settings')}
+      onPress={() => router.push('/settings')}
+    />
+  );
+  return (
+    <>
+      <Screen isTab header={<TabHeader leading={settingsButton} />} refresh={useRefresh()}>
+        <Greeting />
+        <RecoveredRecordingCard />
+        <HomeHero />
+        <ProcessingSessionCard />
+        <AllowanceNotice />
+        <CheckInCard />
+        <TodayPromptCard />
+        <HomeworkSection onComplete={completeItemWithToast} />
+        <PrivacyNote />
+      </Screen>
+      <Confetti completionCount={completionCount} />
+    </>
+  );
 }

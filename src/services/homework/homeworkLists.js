@@ -14,7 +14,7 @@ export function listOpenHomework(homework) {
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
 
-export function listDoneHomework(homework) {
+function listDoneHomework(homework) {
   const doneItems = homework.filter(({ status }) => status === 'done');
   return sortNewestFirst(doneItems, 'doneAt');
 }
@@ -29,4 +29,16 @@ export function listSuggestedHomework(homework, sessions) {
       status === 'suggested' && sessionIds.has(sessionId) && !mentionsSelfHarm(text),
   );
   return sortNewestFirst(suggestions, 'createdAt');
+}
+
+/** Returns the rows of the homework list: each group of items after its `{ id, section }`. */
+export function listHomeworkRows(homework, sessions) {
+  const itemsBySection = {
+    open: listOpenHomework(homework),
+    suggested: listSuggestedHomework(homework, sessions),
+    done: listDoneHomework(homework),
+  };
+  return Object.entries(itemsBySection)
+    .filter(([, items]) => items.length > 0)
+    .flatMap(([section, items]) => [{ id: section, section }, ...items]);
 }

@@ -1,0 +1,69 @@
+import { countDaysBetween } from 'afterword-functions/domain/localDates';
+import { isRecapDue } from 'afterword-functions/domain/recap';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOccurrenceFormat } from '../../hooks/appointments/useOccurrenceFormat.js';
+import { useRecapView } from '../../hooks/recap/useRecapView.js';
+import { useNow, useToday } from '../../hooks/useNow.js';
+import { useRefresh } from '../../hooks/useRefresh.js';
+import { formatLocalDate } from '../../utils/formatting.js';
+import { PageIntro, Screen, ScreenHeader, SectionHeader, SkeletonCard } from '../ui/index.js';
+import { BringUpList } from './BringUpList.js';
+import { ProgressCards } from './ProgressCards.js';
+import { RecapNotes } from './RecapNotes.js';
+import { RecapSummary } from './RecapSummary.js';
+
+const HEADING_KEYS_BY_DAY_COUNT = ['today', 'tomorrow'];
+
+/** In the last 24 hours the recap comes first. Earlier in the week the notes do. */
+export function RecapScreen({ occurrence }) {
+  const { t } = useTranslation();
+  const { formatOccurrence } = useOccurrenceFormat();
+  const view = useRecapView(occurrence);
+  const now = useNow();
+  const [isDue] = useState(() => isRecapDue({ occurrence, now }));
+  const [isEditing, setIsEditing] = useState(false);
+  const scrollRef = useRef(null);
+  const dayCount = countDaysBetween(useToday(), occurrence.date);
+  const headingKey = HEADING_KEYS_BY_DAY_COUNT[Math.max(dayCount, 0)] ?? 'later';
+  const day = formatLocalDate(occurrence.date, dayCount < 7 ? 'EEEE' : 'MMMM d');
+
+  // The keyboard shrinks the screen, which would leave the last field behind it.
+  function revealNotes() {
+    if (isDue && isEditing) scrollRef.current.scrollToEnd();
+  }
+
+  const notes = view && (
+    <RecapNotes
+      view={view}
+      occurrence={occurrence}
+      onFocus={() => setIsEditing(true)}
+      onBlur={() => setIsEditing(false)}
+    />
+  );
+  return (
+    <Screen
+      ref={scrollRef}
+      header={<ScreenHeader title={t('recap.title')} />}
+      refresh={useRefresh()}
+      onLayout={revealNotes}
+    >
+      <PageIntro
+        title={t(`recap.heading.${headingKey}`)}
+        message={formatOccurrence(occurrence, day)}
+      />
+      {view ? (
+        <>
+          {!isDue && notes}
+          {!isDue && <SectionHeader title={t('recap.soFar')} />}
+          <RecapSummary view={view} />
+          <ProgressCards view={view} />
+          <BringUpList sources={view.bringUp} />
+          {isDue && notes}
+        </>
+      ) : (
+        <SkeletonCard blockHeight={96} />
+      )}
+    </Screen>
+  );
+}
