@@ -32,7 +32,9 @@ export function ScreenHeader({ title, exit = 'back', onExit, trailing }) {
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing || <View style={styles.spacer} />}
+      </View>
     </View>
   );
 }
@@ -41,5 +43,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', minWidth: MIN_TARGET_SIZE },
   trailing: { justifyContent: 'flex-end', gap: SPACING.sm },
+  // Balances the exit button, so that the title is centred.
+  spacer: { width: MIN_TARGET_SIZE },
   title: { flexShrink: 1 },
 });
