@@ -1,0 +1,163 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { launchSignedInPhone } from '../support/phones.js';
+import { navigate, press, renderApp, typeText } from '../support/renderApp.js';
+
+const PROMPT_TEXT = 'When did you feel a little lighter this week?';
+const WORK_TEXT = 'My boss moved the deadline at work.';
+const SELF_HARM_TEXT = 'Sometimes I want to kill myself.';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchSignedInPhone();
+  phone.adapters.network.setOnline(false);
+});
+
+function getReflections() {
+  return phone.services.records.getAll('reflections');
+}
+
+async function openSavedReflection() {
+  const reflection = await phone.services.reflections.create({ body: WORK_TEXT });
+  await renderApp(phone, '/reflect');
+  await press(new RegExp(WORK_TEXT));
+  return reflection;
+}
+
+async function saveText(text) {
+  await typeText('Your reflection', text);
+  await press('Save');
+  await screen.findByRole('switch', { name: 'Bring this up' });
+}
+
+test('an answer is saved with its prompt and shows its topic', async () => {
+  await renderApp(phone, '/reflect');
+  await press(PROMPT_TEXT);
+
+  await saveText(WORK_TEXT);
+
+  expect(await screen.findByRole('button', { name: 'Work' })).toBeOnTheScreen();
+  expect(await getReflections()).toMatchObject([{ body: WORK_TEXT, promptId: 'general-lighter' }]);
+});
+
+test('a dismissed prompt returns with Undo', async () => {
+  await renderApp(phone, '/reflect');
+  await press(`Dismiss “${PROMPT_TEXT}”`);
+  await waitFor(() => expect(screen.queryByText(PROMPT_TEXT)).toBeNull());
+
+  await press('Undo');
+
+  expect(await screen.findByText(PROMPT_TEXT)).toBeOnTheScreen();
+});
+
+test('a session note is saved with its appointment', async () => {
+  await renderApp(phone, '/reflection/new?kind=sessionNote&appointmentId=weekly');
+
+  await saveText(WORK_TEXT);
+
+  expect(await getReflections()).toMatchObject([{ kind: 'sessionNote', appointmentId: 'weekly' }]);
+});
+
+test('an edit replaces the text', async () => {
+  await openSavedReflection();
+  await press('Edit');
+
+  await saveText('I asked for another week.');
+
+  expect(await screen.findByText('I asked for another week.')).toBeOnTheScreen();
+});
+
+test('a deleted reflection returns with Undo, on its own date', async () => {
+  const { createdAt } = await openSavedReflection();
+  await press('Delete');
+
+  await press('Undo');
+
+  expect(await screen.findByText(WORK_TEXT)).toBeOnTheScreen();
+  expect(await getReflections()).toMatchObject([{ createdAt }]);
+});
+
+test('"Bring this up" marks the reflection', async () => {
+  await openSavedReflection();
+
+  await press('Bring this up', 'switch');
+
+  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+});
+
+test('"Bring this up" turns off once the appointment has passed', async () => {
+  const { appointments, reflections, clock } = phone.services;
+  await appointments.createSchedule({ therapistLabel: 'Dr. K', weekday: 4, time: '16:00' });
+  const { id } = await reflections.create({ body: WORK_TEXT });
+  await reflections.setBringUp(id, true);
+  clock.advance(8 * 86_400_000);
+
+  await renderApp(phone, `/reflection/${id}`);
+
+  expect(await screen.findByRole('switch', { name: 'Bring this up' })).not.toBeChecked();
+});
+
+test('a discarded draft is gone', async () => {
+  await renderApp(phone, '/reflection/new');
+  await typeText('Your reflection', WORK_TEXT);
+
+  await press('Discard draft');
+  await press('Discard');
+
+  await waitFor(() => expect(screen.queryByLabelText('Your reflection')).toBeNull());
+  expect(await phone.services.drafts.getAll()).toEqual([]);
+});
+
+test('self-harm language offers support and is saved unchanged', async () => {
+  await renderApp(phone, '/reflection/new');
+  await typeText('Your reflection', SELF_HARM_TEXT);
+  await screen.findByRole('button', { name: 'Get support' });
+
+  await press('Save');
+
+  expect(await screen.findByText(SELF_HARM_TEXT)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Get support' })).toBeOnTheScreen();
+});
+
+test('text over the limit is reported and kept', async () => {
+  const text = '🌱'.repeat(100_002);
+  await renderApp(phone, '/reflection/new');
+  await typeText('Your reflection', text);
+
+  await press('Save');
+
+  expect(await screen.findByText(/2 over the limit of 100,000/)).toBeOnTheScreen();
+  expect(await phone.services.drafts.getAll()).toMatchObject([{ text }]);
+});
+
+test('online dictation starts only after the user agrees', async () => {
+  const { speechRecognizer } = phone.adapters;
+  speechRecognizer.isOnDeviceSupported = false;
+  await renderApp(phone, '/reflection/new');
+  await press('Dictate');
+  await press('I’ll type');
+  await press('Dictate');
+
+  await press('Use online dictation');
+
+  await screen.findByRole('button', { name: 'Stop dictating' });
+  expect(speechRecognizer.runs).toEqual([{ isOnDevice: false }]);
+});
+
+test('leaving the editor ends dictation', async () => {
+  await renderApp(phone, '/reflection/new');
+  await press('Dictate');
+  await screen.findByRole('button', { name: 'Stop dictating' });
+
+  await navigate('/crisis');
+
+  expect(phone.adapters.speechRecognizer.isListening()).toBe(false);
+});
+
+test('dictation is disabled during a recording', async () => {
+  await renderApp(phone, '/reflection/new');
+
+  await act(() => phone.services.recording.begin({ appointmentId: null }));
+
+  expect(await screen.findByRole('button', { name: 'Dictate' })).toBeDisabled();
+});
