@@ -1,4 +1,5 @@
 import { DEVICE_CONTROLS, TEST_LOGIN_CONTROLS } from './coreControls.js';
+import { LOCK_CONTROLS } from './privacyControls.js';
 import { RECORDING_CONTROLS } from './recordingControls.js';
 import { REFLECT_CONTROLS } from './reflectControls.js';
 import { PROCESSING_CONTROLS } from './sessionsControls.js';
@@ -8,6 +9,7 @@ import { PLAN_CONTROLS, STORE_CONTROLS } from './subscriptionControls.js';
 export const CONTROL_GROUPS = [
   { title: 'Test logins', controls: TEST_LOGIN_CONTROLS },
   { title: 'Device', controls: DEVICE_CONTROLS },
+  { title: 'Face lock', controls: LOCK_CONTROLS },
   { title: 'Recording', controls: RECORDING_CONTROLS },
   { title: 'Processing', controls: PROCESSING_CONTROLS },
   { title: 'Dictation and nudges', controls: REFLECT_CONTROLS },
