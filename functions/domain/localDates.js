@@ -1,16 +1,19 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-/** Returns `YYYY-MM-DDTHH:mm…` as shown by clocks in `timeZone`. */
-function formatWallClock(instant, timeZone) {
-  const date = new Date(instant);
-  const offsetMinutes = tzOffset(timeZone, date);
+function getOffsetMs(instant, timeZone) {
+  const offsetMinutes = tzOffset(timeZone, new Date(instant));
   if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`instant ${instant} or timeZone ${timeZone} is invalid`);
   }
-  return new Date(date.getTime() + offsetMinutes * MINUTE_MS).toISOString();
+  return offsetMinutes * MINUTE_MS;
+}
+
+/** Returns `YYYY-MM-DDTHH:mm…` as shown by clocks in `timeZone`. */
+function formatWallClock(instant, timeZone) {
+  return new Date(new Date(instant).getTime() + getOffsetMs(instant, timeZone)).toISOString();
 }
 
 /** Returns the calendar day, `YYYY-MM-DD`, of a Date or ISO string in `timeZone`. */
@@ -25,12 +28,17 @@ export function getLocalTime(instant, timeZone) {
 
 /**
  * Returns the Date at which clocks in `timeZone` show `localDate` and `localTime`.
- * A time inside a daylight-saving gap moves forward by the length of the gap.
+ * A time inside a daylight-saving gap moves forward by the length of the gap, and a repeated time
+ * is its first occurrence. TZDate is not used, because it resolves both differently by zone.
  */
 export function getInstant({ localDate, localTime = '00:00', timeZone }) {
-  const [year, month, day] = localDate.split('-').map(Number);
-  const [hours, minutes] = localTime.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime());
+  const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
+  const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const laterOffsetMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const offsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (candidateMs) => getOffsetMs(wallClockMs - candidateMs, timeZone) === candidateMs,
+  );
+  return new Date(wallClockMs - (offsetMs ?? earlierOffsetMs));
 }
 
 // Date.parse reads `YYYY-MM-DD` as midnight UTC, where every day has 24 hours.

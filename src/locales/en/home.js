@@ -9,7 +9,7 @@ export const home = {
   nextAppointment: 'Next appointment',
   currentAppointment: 'Today’s appointment',
   readRecap: 'Read recap',
-  addNote: 'Add a note',
+  addNote: 'Add notes',
   changeAppointment: 'Change appointment',
   noAppointment: {
     title: 'Nothing planned',

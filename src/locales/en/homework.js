@@ -4,7 +4,7 @@ export const homework = {
   all: 'All homework',
   privateText: 'Private homework',
   nothingOpen: 'Nothing to do right now',
-  nothingOpenHint: 'Add something you want to try this week.',
+  nothingOpenHint: 'Add something you’d like to try.',
   suggestionCount_one: '1 suggestion',
   suggestionCount_other: '{{count}} suggestions',
   sections: { open: 'To do', suggested: 'From your sessions', done: 'Done' },

@@ -52,7 +52,7 @@ export const recap = {
   },
   notes: {
     title: 'Your notes',
-    placeholder: 'Anything else you want to remember to say?',
+    placeholder: 'Anything you want to say?',
     saved: 'Saved as you type',
     saveFailed: 'Your notes couldn’t be saved. They’re still here, and your next edit tries again.',
     previous: 'Your notes from last time',
