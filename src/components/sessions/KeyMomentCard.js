@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsInNextRecap } from '../../hooks/reflect/useIsInNextRecap.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -21,6 +22,7 @@ export function KeyMomentCard({ moment, hasAudio, onOpenOffset }) {
   const { records, clock } = useServices();
   const { choose } = useFeedback();
   const removeMoment = useUndoableRemoval('keyMoments');
+  const isInNextRecap = useIsInNextRecap(moment.bringUpAt);
   const quote = t('sessions.moments.quote', { quote: moment.quote });
   const note = moment.note || t(`sessions.moments.sources.${moment.source}`);
   const isNoteInline = !isLargeText && note.length <= MAX_INLINE_NOTE_LENGTH;
@@ -36,7 +38,7 @@ export function KeyMomentCard({ moment, hasAudio, onOpenOffset }) {
   const [openMenu] = useAction(async () => {
     const options = [
       {
-        value: moment.bringUpAt ? 'cancelBringUp' : 'bringUp',
+        value: isInNextRecap ? 'cancelBringUp' : 'bringUp',
         icon: 'chatbubble-ellipses-outline',
       },
       { value: 'edit', icon: 'pencil-outline' },
@@ -48,7 +50,7 @@ export function KeyMomentCard({ moment, hasAudio, onOpenOffset }) {
 
   return (
     <Card style={styles.card}>
-      {moment.bringUpAt && (
+      {isInNextRecap && (
         <View style={styles.row}>
           <Icon name="chatbubble-ellipses" size={16} />
           <Text variant="caption" color="primary" style={styles.fill}>
