@@ -55,7 +55,7 @@ export const scenes = {
     await page.evaluate(() => afterword.services.network.setOnline(true));
     await page.getByText(/^Mostly about/).waitFor();
     await capture('recap', { height: 1100 });
-    await press('Back');
+    await press(/^Back$/);
     await capture('home', { height: 1100 });
   },
 

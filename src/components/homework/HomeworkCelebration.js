@@ -17,8 +17,9 @@ export function HomeworkCelebration({ item, onUndo, onClose }) {
           {item.text}
         </Text>
       </View>
-      <Button label={t('common.done')} onPress={onClose} />
+      {/* Undo is not last, where a second tap on "Mark done" would land. */}
       <Button label={t('common.undo')} variant="text" onPress={onUndo} />
+      <Button label={t('common.done')} onPress={onClose} />
     </>
   );
 }

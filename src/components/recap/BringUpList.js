@@ -9,12 +9,14 @@ import { getSourceLink } from './sourceLinks.js';
 
 const NUMBER_TYPE = { maxScale: 1.2 };
 
+/** A suggestion has a `number`, and an item that the user marked has none. */
 function BringUpRow({ source, number }) {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const router = useRouter();
   const { formatDate } = useDateFormat();
-  const { collection, record, excerpt, isMarked } = source;
+  const { collection, record, excerpt } = source;
+  const isMarked = number === undefined;
   const title = isMarked
     ? t(`recap.bringUp.marked.${collection}`, { date: formatDate(record.createdAt) })
     : source.text;
@@ -27,15 +29,19 @@ function BringUpRow({ source, number }) {
     >
       {!isLargeText && (
         <View aria-hidden style={[styles.number, { backgroundColor }]}>
-          <Text variant="label" typography={NUMBER_TYPE} color={isMarked ? 'onPastel' : 'primary'}>
-            {number}
-          </Text>
+          {isMarked ? (
+            <Icon name="bookmark" size={15} color="onPastel" />
+          ) : (
+            <Text variant="label" typography={NUMBER_TYPE} color="primary">
+              {number}
+            </Text>
+          )}
         </View>
       )}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {excerpt && (
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {excerpt}
           </Text>
         )}
@@ -46,14 +52,17 @@ function BringUpRow({ source, number }) {
 }
 
 /** What the user marked, then the suggestions. Each row opens the record behind it. */
-export function BringUpList({ sources }) {
+export function BringUpList({ markedItems, suggestedItems }) {
   const { t } = useTranslation();
-  if (sources.length === 0) return null;
+  if (markedItems.length + suggestedItems.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('recap.bringUp.title')} />
       <ListGroup>
-        {sources.map((source, index) => (
+        {markedItems.map((source) => (
+          <BringUpRow key={source.id} source={source} />
+        ))}
+        {suggestedItems.map((source, index) => (
           <BringUpRow
             key={`${source.collection}/${source.id}`}
             source={source}

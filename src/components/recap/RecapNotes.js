@@ -1,50 +1,74 @@
 import { MAX_NOTES_LENGTH } from 'afterword-functions/domain/limits';
+import { getRecapId } from 'afterword-functions/domain/recap';
+import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRecapNotes } from '../../hooks/recap/useRecapNotes.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
+import { createEmptyRecap } from '../../services/recaps/createRecapNotes.js';
 import { RADIUS } from '../../theme/metrics.js';
-import { Banner, SectionHeader, TextField } from '../ui/index.js';
+import { Banner, SectionHeader, SkeletonCard, TextField } from '../ui/index.js';
 
 /** The app cannot tell whether last time's notes were used, so it offers them again. */
-function PreviousNotes({ previousRecap, occurrence }) {
+function PreviousNotes({ previousOccurrence, occurrence }) {
   const { t } = useTranslation();
   const { recaps } = useServices();
-  const [keepNotes] = useAction(() => recaps.moveNotes(previousRecap.id, occurrence));
+  const recapId = getRecapId(previousOccurrence);
+  const userNotes = useRecord('recaps', recapId)?.userNotes ?? '';
+  const isOffered = useMemo(() => userNotes !== '' && !mentionsSelfHarm(userNotes), [userNotes]);
+  const [keepNotes] = useAction(() => recaps.moveNotes(recapId, occurrence));
+  if (!isOffered) return null;
   return (
     <Banner
       tone="info"
       icon="time-outline"
       title={t('recap.notes.previous')}
-      message={previousRecap.userNotes}
+      message={userNotes}
       action={{ label: t('recap.notes.keep'), onPress: keepNotes }}
     />
   );
 }
 
-export function RecapNotes({ view, occurrence, onFocus, onBlur }) {
+function NotesField({ recap, ...props }) {
   const { t } = useTranslation();
-  const { text, hasFailed, changeText } = useRecapNotes(view.recap);
+  const { text, hasFailed, changeText } = useRecapNotes(recap);
+  return (
+    <TextField
+      label={t('recap.notes.title')}
+      isLabelHidden
+      placeholder={t('recap.notes.placeholder')}
+      value={text}
+      hint={text === '' ? undefined : t('recap.notes.saved')}
+      error={hasFailed ? t('recap.notes.saveFailed') : undefined}
+      characterLimit={MAX_NOTES_LENGTH}
+      multiline
+      inputStyle={styles.input}
+      onChangeText={changeText}
+      {...props}
+    />
+  );
+}
+
+export function RecapNotes({ occurrence, previousOccurrence, onFocus, onBlur }) {
+  const { t } = useTranslation();
+  const recap = useRecord('recaps', getRecapId(occurrence));
   return (
     <>
       <SectionHeader title={t('recap.notes.title')} />
-      <TextField
-        label={t('recap.notes.title')}
-        isLabelHidden
-        placeholder={t('recap.notes.placeholder')}
-        value={text}
-        hint={text === '' ? undefined : t('recap.notes.saved')}
-        error={hasFailed ? t('recap.notes.saveFailed') : undefined}
-        characterLimit={MAX_NOTES_LENGTH}
-        multiline
-        inputStyle={styles.input}
-        onChangeText={changeText}
-        onFocus={onFocus}
-        onBlur={onBlur}
-      />
-      {view.previousRecap && (
-        <PreviousNotes previousRecap={view.previousRecap} occurrence={occurrence} />
+      {previousOccurrence && (
+        <PreviousNotes previousOccurrence={previousOccurrence} occurrence={occurrence} />
+      )}
+      {recap === undefined ? (
+        <SkeletonCard />
+      ) : (
+        <NotesField
+          recap={recap ?? createEmptyRecap(occurrence)}
+          onFocus={onFocus}
+          onBlur={onBlur}
+        />
       )}
     </>
   );

@@ -35,7 +35,7 @@ export function RecapScreen({ occurrence }) {
 
   const notes = view && (
     <RecapNotes
-      view={view}
+      previousOccurrence={view.previousOccurrence}
       occurrence={occurrence}
       onFocus={() => setIsEditing(true)}
       onBlur={() => setIsEditing(false)}
@@ -58,7 +58,7 @@ export function RecapScreen({ occurrence }) {
           {!isDue && <SectionHeader title={t('recap.soFar')} />}
           <RecapSummary view={view} />
           <ProgressCards view={view} />
-          <BringUpList sources={view.bringUp} />
+          <BringUpList markedItems={view.markedItems} suggestedItems={view.suggestedItems} />
           {isDue && notes}
         </>
       ) : (

@@ -46,8 +46,8 @@ export const recap = {
   bringUp: {
     title: 'To bring up',
     marked: {
-      reflections: 'You marked this from {{date}}',
-      keyMoments: 'You marked this moment from {{date}}',
+      reflections: 'Your words from {{date}}',
+      keyMoments: 'A moment from {{date}}',
     },
   },
   notes: {

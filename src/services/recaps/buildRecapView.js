@@ -1,14 +1,21 @@
 import {
-  getRecapId,
   getRecapPeriod,
   listCoveredSessions,
   selectRecapRecords,
   sortNewestFirst,
 } from 'afterword-functions/domain/recap';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
-import { createEmptyRecap } from './createRecapNotes.js';
 
 const TEXT_FIELDS = { keyMoments: 'quote', reflections: 'body', homework: 'text' };
+export const GENERATED_FIELDS = [
+  'summary',
+  'highlights',
+  'hasNewData',
+  'bringUp',
+  'sessionIds',
+  'generatedAt',
+];
+
 const MAX_EXCERPT_LENGTH = 300;
 
 function findRecord(records, id) {
@@ -21,7 +28,7 @@ function canResurface(journal, sessionId) {
 
 function createExcerpt(text) {
   if (text === undefined || mentionsSelfHarm(text)) return null;
-  const characters = Array.from(text.trim().replace(/\s+/g, ' '));
+  const characters = Array.from(text.replace(/\s+/g, ' ').trim());
   return characters.length > MAX_EXCERPT_LENGTH
     ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
     : characters.join('');
@@ -45,7 +52,7 @@ function listMarkedSources(journal, period) {
   const sources = ['reflections', 'keyMoments'].flatMap((collection) =>
     journal[collection]
       .filter(({ bringUpAt }) => bringUpAt !== null && bringUpAt >= period.startAt)
-      .map(({ id, bringUpAt }) => ({ collection, id, bringUpAt, isMarked: true })),
+      .map(({ id, bringUpAt }) => ({ collection, id, bringUpAt })),
   );
   return sortNewestFirst(sources, 'bringUpAt').reverse();
 }
@@ -56,27 +63,25 @@ function isGenerated(journal, recap) {
 }
 
 /**
- * Returns what the recap screen shows, from `journal`, the records by collection. Only `summary`,
- * `highlights`, `hasNewData` and the suggestions in `bringUp` need the server.
+ * Returns what the recap screen shows, from `journal`, the records by collection, and the
+ * generated fields of `recap`. Progress and marked items do not depend on those fields.
  */
-export function buildRecapView({ journal, occurrence, timeZone }) {
+export function buildRecapView({ journal, recap, occurrence, timeZone }) {
   const period = getRecapPeriod({ appointments: journal.appointments, occurrence, timeZone });
   const { homework, moodEntries } = selectRecapRecords(journal, period);
-  const recap = findRecord(journal.recaps, getRecapId(occurrence)) ?? createEmptyRecap(occurrence);
   const generated = isGenerated(journal, recap) ? recap : null;
   const markedSources = listMarkedSources(journal, period);
   const suggestions = (generated?.bringUp ?? []).filter(
     ({ id }) => !markedSources.some((source) => source.id === id),
   );
-  const previousRecap = period.previous && findRecord(journal.recaps, getRecapId(period.previous));
   return {
-    recap,
-    previousRecap: previousRecap?.userNotes ? previousRecap : null,
+    previousOccurrence: period.previous,
     isGenerated: generated !== null,
     hasNewData: generated?.hasNewData,
     summary: generated?.summary ?? null,
     highlights: resolveSources(journal, generated?.highlights ?? []),
-    bringUp: resolveSources(journal, [...markedSources, ...suggestions]),
+    markedItems: resolveSources(journal, markedSources),
+    suggestedItems: resolveSources(journal, suggestions),
     hasUnreadySession: listCoveredSessions(journal, period).some(
       ({ collection, record }) =>
         collection === 'sessions' && !['ready', 'recording'].includes(record.status),
