@@ -35,6 +35,7 @@ export default function SignOutScreen() {
   return (
     <TaskScreen
       header={t('header')}
+      isCentered={!isAtRisk}
       icon={!isAtRisk && 'log-out'}
       pastel="lavender"
       title={t('title')}

@@ -7,6 +7,7 @@ export function ExportProgress({ percent, onCancel }) {
   return (
     <TaskScreen
       header={t('privacy.export.header')}
+      isCentered
       icon="archive"
       pastel="lavender"
       title={t('privacy.export.running')}

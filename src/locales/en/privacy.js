@@ -5,7 +5,7 @@ export const privacy = {
     title: 'Take your journal with you',
     message: 'One ZIP file with everything you’ve made here, on any plan.',
     journal: 'A journal to read or print',
-    journalSubtitle: 'Sessions, reflections, homework and moods',
+    journalSubtitle: 'Sessions, reflections and more',
     data: 'Transcripts and all your data',
     dataSubtitle: 'As plain text and JSON',
     audio: 'Include audio',
@@ -83,7 +83,7 @@ export const privacy = {
       unprocessedRecordings: {
         title_one: '1 session not yet processed',
         title_other: '{{count}} sessions not yet processed',
-        subtitle: 'There may be no transcript without the audio',
+        subtitle: 'The audio here may be the only copy',
       },
       changes: {
         title_one: '1 change not yet synced',
@@ -107,11 +107,12 @@ export const privacy = {
   deletion: {
     header: 'Delete account',
     title: 'Delete your account?',
-    message: 'This erases everything, for good. It can’t be undone.',
+    message: 'This erases your journal for good.',
     account: 'Your whole journal',
     accountSubtitle: 'Transcripts, reflections, homework, moods and your sign-in',
-    phones: 'Everything on your phones',
-    phonesSubtitle: 'Audio, drafts and nudges. Another phone is erased when it next connects.',
+    phones: 'Afterword’s data on your phones',
+    phonesSubtitle:
+      'Audio, drafts and nudges. Your other phones clear their copy when they next connect.',
     subscriptionTitle: 'Your subscription is cancelled separately',
     subscription:
       'Deleting your account doesn’t stop Afterword Plus from renewing. Cancel it in your app store.',

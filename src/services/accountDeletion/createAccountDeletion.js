@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../../utils/RequestError.js';
 
@@ -11,15 +12,20 @@ import { RequestError } from '../../utils/RequestError.js';
 export function createAccountDeletion(dependencies) {
   const { account, functions, identityProviders, network, appState, logger } = dependencies;
   const store = createStore(() => ({ notice: null }));
+  const runExclusively = pLimit(1);
 
   async function fetchIsDeleted(uid) {
     return (await functions.call('getDeletionStatus', { params: { uid } })).isDeleted;
   }
 
-  async function eraseLocalCopy(uid, { isAppleLinked }) {
-    if (account.store.getState().user?.uid !== uid) return;
-    await account.signOut();
-    store.setState({ notice: isAppleLinked ? 'deletedAppleLinked' : 'deleted' });
+  /** A refused background request can report the deletion before `deleteAccount` has answered. */
+  function eraseLocalCopy(uid, { isAppleLinked }) {
+    return runExclusively(async () => {
+      const isOnThisPhone = account.store.getState().user?.uid === uid;
+      if (isOnThisPhone) await account.signOut();
+      if (isAppleLinked) store.setState({ notice: 'deletedAppleLinked' });
+      else if (isOnThisPhone) store.setState({ notice: 'deleted' });
+    });
   }
 
   /** Resolves to the server's result, or to null when the user cancels Apple's prompt. */
