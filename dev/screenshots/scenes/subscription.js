@@ -70,6 +70,31 @@ export const scenes = {
     await captureWhenShown('welcome', 'Welcome to Plus');
   },
 
+  /** The whole path: reach the limit, buy, record, expire and restore. */
+  async lifecycle(tools) {
+    const { page, signIn, navigate, press, runDevControl, captureWhenShown } = addSteps(tools);
+    await signIn();
+    await runDevControl('Reach the free limit');
+    await captureWhenShown('home-limit-reached', 'Your free recording time is used up');
+    await navigate('/record');
+    await press(SUBSCRIBE);
+    await press('Continue to recording');
+    await press('My therapist agreed', 'checkbox');
+    await press('Start recording');
+    await page.getByRole('button', { name: 'Pause' }).waitFor();
+    await runDevControl('Fast-forward 1 minute');
+    await press('Stop');
+    await press('Stop and save');
+    await page.getByText('Highlights').waitFor();
+    await navigate('/settings');
+    await captureWhenShown('settings-plus', 'Renews');
+    await runDevControl('Expire Plus');
+    await navigate('/record');
+    await runDevControl('Add a purchase to restore');
+    await press('Restore');
+    await captureWhenShown('restored', 'Plus is restored');
+  },
+
   async plan(tools) {
     const { signIn, navigate, runDevControl, captureWhenShown } = addSteps(tools);
     await signIn({ profile: { freeSecondsUsed: 3_120 } });
