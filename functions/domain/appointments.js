@@ -16,9 +16,9 @@ const OCCURRENCE_DURATION_MS = 3_600_000;
  *   startsAt: Date }} Occurrence
  */
 
-/** A break includes both of its dates. Without `breakEndDate` it lasts until it is removed. */
-function isInBreak({ breakStartDate, breakEndDate }, date) {
-  if (breakStartDate === null || date < breakStartDate) return false;
+/** A break pauses a repeating schedule on both of its dates, or without `breakEndDate` for good. */
+function isInBreak({ recurrence, breakStartDate, breakEndDate }, date) {
+  if (recurrence === 'none' || breakStartDate === null || date < breakStartDate) return false;
   return breakEndDate === null || date <= breakEndDate;
 }
 

@@ -2,12 +2,10 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Greeting } from '../../../src/components/home/Greeting.js';
 import { HomeHero } from '../../../src/components/home/HomeHero.js';
-import { PrivacyNote } from '../../../src/components/home/PrivacyNote.js';
+import { HomeSections } from '../../../src/components/home/HomeSections.js';
 import { Confetti } from '../../../src/components/homework/Confetti.js';
-import { HomeworkSection } from '../../../src/components/homework/HomeworkSection.js';
 import { CheckInCard } from '../../../src/components/mood/CheckInCard.js';
 import { RecoveredRecordingCard } from '../../../src/components/recording/RecoveredRecordingCard.js';
-import { TodayPromptCard } from '../../../src/components/reflect/TodayPromptCard.js';
 import { ProcessingSessionCard } from '../../../src/components/sessions/ProcessingSessionCard.js';
 import { TabHeader } from '../../../src/components/shell/TabHeader.js';
 import { AllowanceNotice } from '../../../src/components/subscription/AllowanceNotice.js';
@@ -35,9 +33,7 @@ export default function HomeScreen() {
         <ProcessingSessionCard />
         <AllowanceNotice />
         <CheckInCard />
-        <TodayPromptCard />
-        <HomeworkSection onComplete={completeItemWithToast} />
-        <PrivacyNote />
+        <HomeSections onCompleteHomework={completeItemWithToast} />
       </Screen>
       <Confetti completionCount={completionCount} />
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../../hooks/useNow.js';
 import { useTimeZone } from '../../hooks/useProfile.js';
 import { listActiveSchedules } from '../../services/appointments/scheduleOverview.js';
+import { getTimeZoneLabel } from '../../services/timeZones/timeZones.js';
 import { EmptyState, SectionHeader, Text } from '../ui/index.js';
 import { ScheduleCard } from './ScheduleCard.js';
 import { SkippedOccurrences } from './SkippedOccurrences.js';
@@ -32,7 +33,7 @@ export function ScheduleOverview({ appointments, addAction }) {
       <UpcomingOccurrences appointments={appointments} />
       <SkippedOccurrences appointments={appointments} />
       <Text variant="caption" color="textSecondary" align="center">
-        {t('appointments.timeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
+        {t('appointments.timeZone', { timeZone: getTimeZoneLabel(timeZone) })}
       </Text>
     </>
   );

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRecords } from '../../hooks/useRecords.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { Card, IconBadge, Text } from '../ui/index.js';
 
-/** Reassures the user until the first recording. */
 export function PrivacyNote() {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  if (useRecords('sessions')?.length !== 0) return null;
   return (
     <Card style={styles.card}>
       {!isLargeText && <IconBadge icon="lock-closed-outline" />}

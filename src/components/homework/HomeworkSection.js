@@ -48,11 +48,10 @@ function HomeworkSummary({ homework, sessions, onComplete, onAdd }) {
 }
 
 /** The open homework on Home, soonest first. */
-export function HomeworkSection({ onComplete }) {
+export function HomeworkSection({ sessions, onComplete }) {
   const { t } = useTranslation();
   const router = useRouter();
   const homework = useRecords('homework');
-  const sessions = useRecords('sessions');
   const openEditor = () => router.push('/homework/edit');
   return (
     <>
@@ -60,7 +59,7 @@ export function HomeworkSection({ onComplete }) {
         title={t('homework.title')}
         action={{ label: t('common.add'), 'aria-label': t('homework.add'), onPress: openEditor }}
       />
-      {homework && sessions ? (
+      {homework ? (
         <HomeworkSummary
           homework={homework}
           sessions={sessions}

@@ -14,7 +14,7 @@ export const appointments = {
   skipped: 'Skipped',
   restore: 'Put it back',
   schedule: 'Your schedule',
-  timeZone: 'Times stay the same when the clocks change. Your time zone is {{timeZone}}.',
+  timeZone: 'Shown in {{timeZone}} time. Appointments keep their hour when the clocks change.',
   pattern: {
     none: '{{date}}, {{time}}',
     weekly: '{{weekday}}s, {{time}}',

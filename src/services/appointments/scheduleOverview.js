@@ -1,8 +1,9 @@
 import { iterateDates } from 'afterword-functions/domain/appointments';
 
 /** Returns whether `appointment` has a break that includes `today` or is still to come. */
-export function hasPendingBreak({ breakStartDate, breakEndDate }, today) {
-  return breakStartDate !== null && (breakEndDate === null || breakEndDate >= today);
+export function hasPendingBreak({ recurrence, breakStartDate, breakEndDate }, today) {
+  if (recurrence === 'none' || breakStartDate === null) return false;
+  return breakEndDate === null || breakEndDate >= today;
 }
 
 /** Returns the first date of the pattern from `fromDate` on, whether or not it is cancelled. */

@@ -3,6 +3,9 @@ import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 
 const LATEST_DATE = '9999-12-31';
 
+/** An older suggestion stays on its session's screen, so that ignored ones do not pile up. */
+const RECENT_SESSION_COUNT = 3;
+
 function getSortKey({ dueDate, createdAt }) {
   return `${dueDate ?? LATEST_DATE} ${createdAt}`;
 }
@@ -21,8 +24,9 @@ function listDoneHomework(homework) {
 
 /** Returns the suggestions that may be shown outside their session, newest first. */
 export function listSuggestedHomework(homework, sessions) {
+  const recentSessions = sortNewestFirst(sessions, 'recordedAt').slice(0, RECENT_SESSION_COUNT);
   const sessionIds = new Set(
-    sessions.filter((session) => session.canResurface).map(({ id }) => id),
+    recentSessions.filter((session) => session.canResurface).map(({ id }) => id),
   );
   const suggestions = homework.filter(
     ({ status, sessionId, text }) =>
