@@ -1,3 +1,5 @@
+import { SAMPLE_LINES } from '../../sample/sampleLines.js';
+
 const RECORDING_SEC = 300;
 
 /** Records with the fake recorder and opens the session. */
@@ -95,6 +97,27 @@ export const scenes = {
     await capture('list-needs-plus');
     await navigate(`/session/${id}-deleted`);
     await capture('missing');
+  },
+
+  async longTranscript({ page, capture, signIn, navigate }) {
+    await signIn({ hasHistory: true });
+    const [{ id }] = await page.evaluate(() => afterword.services.records.getAll('sessions'));
+    const segments = Array.from({ length: 2_160 }, (_, index) => ({
+      startSec: index * 5,
+      endSec: index * 5 + 4,
+      text: SAMPLE_LINES[index % SAMPLE_LINES.length].text,
+    }));
+    await page.evaluate(
+      async (transcript) => {
+        const { uid, transcripts } = afterword.services;
+        await afterword.admin.writeRecords(uid, 'transcripts', [transcript]);
+        await transcripts.remove(transcript.id);
+      },
+      { id, segments },
+    );
+    await navigate(`/session/${id}?view=transcript&atSec=9000`);
+    await page.getByText('2:30:00').waitFor();
+    await capture('long-transcript');
   },
 
   async otherPhone({ page, capture, signIn, navigate, press }) {

@@ -64,6 +64,11 @@ export function ProcessingCard({ progress }) {
         icon="sparkles"
         {...describeAnalysisStep()}
       />
+      {status === 'uploading' && progress.hasAudio && (
+        <Text variant="caption" color="textSecondary">
+          {t('sessions.steps.keepOpen')}
+        </Text>
+      )}
     </Card>
   );
 }

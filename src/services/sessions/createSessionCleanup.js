@@ -66,7 +66,10 @@ export function createSessionCleanup(dependencies) {
     await removeLocalData();
     await removeKeyMoments();
     await removeHomework();
-    const mentions = filterLoaded('topicMentions', ({ sourceId }) => isDeleted(sourceId));
+    const mentions = filterLoaded(
+      'topicMentions',
+      ({ sourceType, sourceId }) => sourceType === 'session' && isDeleted(sourceId),
+    );
     await records.purge('topicMentions', getIds(mentions));
     const prompts = filterLoaded('prompts', ({ sourceSessionId }) => isDeleted(sourceSessionId));
     await records.purge('prompts', getIds(prompts));

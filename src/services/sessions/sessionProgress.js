@@ -13,7 +13,8 @@ function getDisplayStatus(inputs, { chunkCount, uploadedCount, transcribedCount 
   if (recording?.isFinished === false) return 'recording';
   if (session.status === 'failed' || getFailedChunkIndex(inputs) !== null) return 'failed';
   if (recording === null && session.status === 'recording') return 'recording';
-  if (uploadedCount < chunkCount && isRefusedForAllowance(upload, profile)) return 'needsPlus';
+  const needsAdmission = session.revision === 0 || uploadedCount < chunkCount;
+  if (needsAdmission && isRefusedForAllowance(upload, profile)) return 'needsPlus';
   if (isSignInRequired) return 'needsSignIn';
   if (!isOnline) return 'waitingForNetwork';
   if (uploadedCount < chunkCount) return 'uploading';

@@ -12,7 +12,7 @@ const ADMISSION_KINDS = ['create', 'upload'];
 /** A 402 stands until a later profile says Plus, so an outdated Plus profile causes no loop. */
 export function isRefusedForAllowance({ refusedProfileRevision }, profile) {
   if (refusedProfileRevision === null) return false;
-  return profile.plan !== 'plus' || profile.revision === refusedProfileRevision;
+  return profile?.plan !== 'plus' || profile.revision === refusedProfileRevision;
 }
 
 function getChunkTaskKind({ session, upload }, chunkIndex) {
