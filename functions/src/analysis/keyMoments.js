@@ -1,69 +1,41 @@
 import { createTopic, detectThemes } from '../../domain/themes.js';
 import { CUE_WEIGHTS, findCues, findMainKind, sumCueWeights } from './cues.js';
 import { MOMENT_KINDS } from './lexicons/momentCues.js';
-import { createPassages } from './passages.js';
+import { pickMarkedPassages } from './markedPassages.js';
+import { createPassages, findBestPassage, overlapsInTime } from './passages.js';
 import { scorePassage } from './scorePassage.js';
 import { getContentStems, measureOverlap } from './similarity.js';
 import { createWordCounters } from './wordCounts.js';
 
 const MIN_WORD_COUNT = 6;
-const MIN_CONTENT_WORD_COUNT = 3;
+const MIN_CONTENT_WORD_COUNT = 2;
 const MIN_THEME_SCORE = 3;
 const MAX_OVERLAP = 0.7;
 const NEARBY_PENALTY = 2;
 const SAME_SEGMENT_PENALTY = 6;
-const SAME_KIND_PENALTY = 0.25;
+const SAME_KIND_PENALTY = 0.15;
 /** Two moments are nearby when less than this share of the session lies between them. */
 const NEARBY_SESSION_SHARE = 0.04;
 /** The score that each successive moment needs, so a thin session gives fewer. */
-const MIN_SCORES = [2, 2, 2, 5, 5, 11, 11, 11];
+const MIN_SCORES = [2, 2, 2, 3, 3, 12, 12, 12];
 /** A passage with only weak cues needs strong support from its context. */
-const MIN_SCORE_WITHOUT_KIND = 8;
+const MIN_SCORE_WITHOUT_KIND = 6;
 const MAX_QUOTABLE_WORD_COUNT = 30;
 
-// A marker is tapped after something was said, so the search reaches mostly backwards.
-const MARKER_LOOKBACK_SEC = 30;
-const MARKER_LOOKAHEAD_SEC = 5;
-const MARKER_PENALTY_PER_SEC = 0.2;
 const DEFAULT_NOTE = 'Worth coming back to';
 const MARKER_NOTE = 'You marked this moment';
 
-function findBest(passages, getScore) {
-  let best = { passage: null, score: -Infinity };
-  for (const passage of passages) {
-    const score = getScore(passage);
-    if (score > best.score) best = { passage, score };
-  }
-  return best;
-}
-
-function overlapsInTime(left, right) {
-  return left.startSec <= right.endSec && right.startSec <= left.endSec;
-}
-
-function pickMarkedPassages(passages, markerOffsetsSec) {
-  const picked = [];
-  for (const offsetSec of markerOffsetsSec.toSorted((left, right) => left - right)) {
-    const nearby = passages.filter(
-      ({ startSec, endSec }) =>
-        startSec <= offsetSec + MARKER_LOOKAHEAD_SEC && endSec >= offsetSec - MARKER_LOOKBACK_SEC,
-    );
-    const { passage } = findBest(nearby, ({ startSec, endSec, score }) => {
-      const distanceSec = Math.max(0, offsetSec - endSec, (startSec - offsetSec) * 4);
-      // The tap is better evidence than the wording, so the score counts little.
-      return score / 4 - distanceSec * MARKER_PENALTY_PER_SEC;
-    });
-    if (passage && !picked.some((other) => overlapsInTime(other, passage))) picked.push(passage);
-  }
-  return picked;
+function hasEvidence({ kind, cues, score, tokens }) {
+  if (kind !== null) return true;
+  return sumCueWeights(cues) > 0 && tokens.includes('i') && score >= MIN_SCORE_WITHOUT_KIND;
 }
 
 function isCandidate(passage) {
   return (
-    (passage.kind !== null ||
-      (sumCueWeights(passage.cues) > 0 && passage.score >= MIN_SCORE_WITHOUT_KIND)) &&
+    hasEvidence(passage) &&
     !passage.isSensitive &&
     passage.words.length >= MIN_WORD_COUNT &&
+    passage.stems.size >= MIN_CONTENT_WORD_COUNT &&
     !passage.cues.some((cue) => cue.kind === 'logistics')
   );
 }
@@ -89,13 +61,11 @@ function pickBestPassages(passages, markedPassages) {
   const nearbySec = passages.at(-1).endSec * NEARBY_SESSION_SHARE;
   let candidates = passages.filter(
     (passage) =>
-      isCandidate(passage) &&
-      passage.stems.size >= MIN_CONTENT_WORD_COUNT &&
-      markedPassages.every((marked) => isDistinct(passage, marked)),
+      isCandidate(passage) && markedPassages.every((marked) => isDistinct(passage, marked)),
   );
   const picked = [];
   for (const minScore of MIN_SCORES) {
-    const { passage: best } = findBest(candidates, (passage) =>
+    const best = findBestPassage(candidates, (passage) =>
       picked.reduce(
         (score, other) => score - measureRedundancy(passage, other, nearbySec),
         passage.score,

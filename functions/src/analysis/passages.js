@@ -10,6 +10,7 @@ const LEADING_FILLERS = createWordSet(`um uh er mm hmm mhm oh yeah yes okay ok w
   like alright anyway`);
 const TRAILING_FILLERS = createWordSet('um uh er mm hmm mhm yeah so and but or because cause');
 const CONTINUATION_WORDS = createWordSet('because cause or which that then are is of to than no');
+const REPLY_WORDS = createWordSet('okay ok sure right yes alright good');
 const FILLER_PAIRS = new Set(['you know', 'i mean']);
 
 function isFillerPair(first, second) {
@@ -30,11 +31,12 @@ function trimStart(words) {
 }
 
 function trimEnd(words) {
-  const last = words.at(-1);
-  if (last && (last.token === '' || TRAILING_FILLERS.has(last.token))) {
+  const [previous, last] = [words.at(-2), words.at(-1)];
+  if (!last) return words;
+  const isReply = REPLY_WORDS.has(last.token) && /[.!?—-]$/.test(previous?.text ?? '');
+  if (last.token === '' || TRAILING_FILLERS.has(last.token) || isReply)
     return trimEnd(words.slice(0, -1));
-  }
-  return isFillerPair(words.at(-2), last) ? trimEnd(words.slice(0, -2)) : words;
+  return isFillerPair(previous, last) ? trimEnd(words.slice(0, -2)) : words;
 }
 
 function isComplete(words) {
@@ -44,8 +46,10 @@ function isComplete(words) {
   return /[.!?]["”]?$/.test(last.text) || !DANGLING_WORDS.has(last.token);
 }
 
-function continuesPassage(previous, sentence) {
-  return sentence.words[0].pauseSec <= MAX_GAP_SEC && !previous.text.endsWith('?');
+function continuesPassage(previous, { words: [firstWord] }) {
+  const isNewSegment = firstWord.segmentIndex !== previous.words.at(-1).segmentIndex;
+  if (previous.text.endsWith('?') || (isNewSegment && previous.text.endsWith('.'))) return false;
+  return firstWord.pauseSec <= MAX_GAP_SEC;
 }
 
 function createPassage(sentences) {
@@ -83,4 +87,18 @@ export function createPassages(sentences) {
     }
     return passages.filter(Boolean);
   });
+}
+
+/** Returns the passage with the highest `getScore(passage)`, or null when there is none. */
+export function findBestPassage(passages, getScore) {
+  let best = { passage: null, score: -Infinity };
+  for (const passage of passages) {
+    const score = getScore(passage);
+    if (score > best.score) best = { passage, score };
+  }
+  return best.passage;
+}
+
+export function overlapsInTime(left, right) {
+  return left.startSec <= right.endSec && right.startSec <= left.endSec;
 }

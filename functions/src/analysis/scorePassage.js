@@ -10,7 +10,7 @@ const TURN_RADIUS = 70;
 const TOPIC_RADIUS = 150;
 
 const FEATURE_WEIGHTS = {
-  cueStrength: 3,
+  cueStrength: 4,
   smallTalkCount: -1.5,
   sessionProgress: 1.5,
   precedingOpenQuestions: 0.7,
@@ -20,7 +20,7 @@ const FEATURE_WEIGHTS = {
   statusQuoWords: -0.7,
 
   passageFirstPerson: 0.3,
-  segmentFirstPerson: 1,
+  segmentFirstPerson: 1.3,
   secondPersonCount: -0.8,
   isQuestion: -2,
 
