@@ -59,7 +59,7 @@ export const scenes = {
   async checkIn({ page, capture, signIn, navigate, press }) {
     await signIn();
     await press(/^Good$/);
-    await capture('check-in-good', { height: 1100 });
+    await capture('check-in-good', { height: 1500 });
     await press(/^Awful$/);
     await capture('check-in-awful', { height: 1100 });
     await navigate('/check-in?face=low');

@@ -5,6 +5,7 @@ import { useRecentCheckIn } from '../../hooks/mood/useRecentCheckIn.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { Button, Card, Text } from '../ui/index.js';
 import { CheckInResponse } from './CheckInResponse.js';
 import { FacePicker } from './FacePicker.js';
@@ -13,6 +14,7 @@ import { NoteCrisisCard } from './NoteCrisisCard.js';
 /** Logs a face with one tap. */
 export function CheckInCard() {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { mood } = useServices();
   const router = useRouter();
   const { entry, replacedEntry } = useRecentCheckIn();
@@ -20,8 +22,8 @@ export function CheckInCard() {
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.header}>
-          <Text role="heading" variant="bodyStrong" style={styles.title}>
+        <View style={isLargeText ? styles.stackedHeader : styles.header}>
+          <Text role="heading" variant="bodyStrong" style={!isLargeText && styles.title}>
             {t('mood.checkIn.question')}
           </Text>
           <Button
@@ -29,7 +31,7 @@ export function CheckInCard() {
             label={t('mood.checkIn.history')}
             aria-label={t('mood.history.title')}
             onPress={() => router.push('/mood')}
-            style={styles.link}
+            style={!isLargeText && styles.link}
           />
         </View>
         <FacePicker selectedFace={entry?.face ?? null} onSelect={checkIn} />
@@ -43,6 +45,7 @@ export function CheckInCard() {
 const styles = StyleSheet.create({
   card: { gap: 14 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedHeader: { alignItems: 'flex-start' },
   title: { flex: 1 },
   // The target stays 44 pt high without making the row taller than its title.
   link: { marginVertical: -11 },

@@ -17,7 +17,7 @@ function getStatusKey(replacedEntry) {
 /** Confirms a check-in and offers a note and Undo. After Awful it also offers support. */
 export function CheckInResponse({ entry, replacedEntry }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { mood } = useServices();
   const { formatTime } = useDateFormat();
   const router = useRouter();
@@ -29,8 +29,8 @@ export function CheckInResponse({ entry, replacedEntry }) {
 
   return (
     <Animated.View entering={FadeIn} style={[styles.response, { borderColor: colors.border }]}>
-      <View style={styles.summary}>
-        <View aria-live="polite" style={styles.text}>
+      <View style={isLargeText ? styles.stackedSummary : styles.summary}>
+        <View aria-live="polite" style={!isLargeText && styles.text}>
           <Text variant="bodyStrong">{t(`mood.checkIn.responses.${entry.face}`)}</Text>
           <Text variant="caption" color="textSecondary">
             {t(`mood.checkIn.${getStatusKey(replacedEntry)}`, {
@@ -68,6 +68,7 @@ export function CheckInResponse({ entry, replacedEntry }) {
 const styles = StyleSheet.create({
   response: { gap: SPACING.md, borderTopWidth: 1, paddingTop: SPACING.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedSummary: { alignItems: 'flex-start' },
   text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
+import { useEntryDeletion } from '../../hooks/mood/useEntryDeletion.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Button, EmptyState, Sheet } from '../ui/index.js';
@@ -14,18 +13,9 @@ import { MoodFormSheet } from './MoodFormSheet.js';
 export function EditEntrySheet({ entry, isNoteOnly }) {
   const { t } = useTranslation();
   const { mood } = useServices();
-  const { showToast } = useFeedback();
   const goBack = useGoBack();
   const [openedEntry] = useState(entry);
-  const [restoreEntry] = useAction(mood.restoreEntry);
-  const [deleteEntry] = useAction(async () => {
-    const deletedEntry = (await mood.deleteEntry(openedEntry.id)) ?? openedEntry;
-    goBack();
-    showToast({
-      message: t('mood.form.deleted'),
-      action: { label: t('common.undo'), onPress: () => restoreEntry(deletedEntry) },
-    });
-  });
+  const deleteEntry = useEntryDeletion(openedEntry);
 
   if (openedEntry === null) {
     return (
@@ -43,6 +33,7 @@ export function EditEntrySheet({ entry, isNoteOnly }) {
     <MoodFormSheet
       title={t(isNoteOnly ? 'mood.form.noteTitle' : 'mood.form.editTitle')}
       initialEntry={openedEntry}
+      draftId={openedEntry.id}
       hasTimeFields={!isNoteOnly}
       isNoteFocused={isNoteOnly}
       onSave={({ changes }) => mood.updateEntry(openedEntry, changes)}

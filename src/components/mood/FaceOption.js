@@ -13,8 +13,7 @@ import { useTheme } from '../../theme/ThemeProvider.js';
 import { MoodFace, Text, Touchable } from '../ui/index.js';
 
 const BOUNCE_SPRING = { duration: 400, dampingRatio: 0.45 };
-const DIMMED_SCALE = 0.82;
-const DIMMED_OPACITY = 0.6;
+const SHRUNK_SCALE = 0.8;
 
 /** Awful is acknowledged without a bounce. */
 function createSelectionAnimation(face) {
@@ -22,17 +21,16 @@ function createSelectionAnimation(face) {
   return withSequence(withTiming(1.25, { duration: 110 }), withSpring(1, BOUNCE_SPRING));
 }
 
-/** One face of a FacePicker. `isDimmed` means that another face is selected. */
-export function FaceOption({ face, size, isSelected, isDimmed, ...props }) {
+/** One face of a FacePicker. `isShrunk` means that another face is selected. */
+export function FaceOption({ face, size, isSelected, isShrunk, ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const scale = useSharedValue(1);
   useEffect(() => {
-    const restingScale = isDimmed ? DIMMED_SCALE : 1;
+    const restingScale = isShrunk ? SHRUNK_SCALE : 1;
     scale.set(isSelected ? createSelectionAnimation(face) : withSpring(restingScale, SPRING));
-  }, [scale, face, isSelected, isDimmed]);
+  }, [scale, face, isSelected, isShrunk]);
   const faceStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isDimmed ? DIMMED_OPACITY : 1),
     transform: [{ scale: scale.get() }],
   }));
   const ring = { boxShadow: `0 0 0 2px ${colors.surface}, 0 0 0 4px ${colors.primary}` };

@@ -31,7 +31,7 @@ export function FacePicker({ selectedFace, onSelect, isRadioGroup = false }) {
             face={face}
             size={size}
             isSelected={isSelected}
-            isDimmed={selectedFace !== null && !isSelected}
+            isShrunk={selectedFace !== null && !isSelected}
             onPress={() => selectFace(face)}
             {...(isRadioGroup
               ? { role: 'radio', 'aria-checked': isSelected }

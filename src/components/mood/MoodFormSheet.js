@@ -19,6 +19,7 @@ import { NoteCrisisCard } from './NoteCrisisCard.js';
 export function MoodFormSheet({
   title,
   initialEntry,
+  draftId,
   hasTimeFields = false,
   isNoteFocused = false,
   onSave,
@@ -27,10 +28,11 @@ export function MoodFormSheet({
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  const form = useMoodForm(initialEntry);
-  const cancelForm = useCancelForm(form.hasUnsavedNote);
+  const form = useMoodForm(initialEntry, draftId);
+  const cancelForm = useCancelForm(form);
   const [saveForm, isSaving] = useAction(async () => {
     await onSave(form);
+    await form.removeDraft();
     goBack();
   });
   const { face, note } = form.values;
@@ -38,7 +40,7 @@ export function MoodFormSheet({
   return (
     <Sheet onClose={goBack} isDismissible={!form.hasUnsavedNote}>
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" typography={{ maxScale: 1.25 }} style={styles.title}>
           {title}
         </Text>
         <Button variant="text" label={t('common.cancel')} onPress={cancelForm} />

@@ -33,6 +33,7 @@ export function NewEntrySheet({ face, localDate }) {
     <MoodFormSheet
       title={t(isMissedDay ? 'mood.form.pastQuestion' : 'mood.checkIn.question')}
       initialEntry={initialEntry}
+      draftId={isMissedDay ? localDate : 'now'}
       hasTimeFields={isMissedDay}
       onSave={saveEntry}
     />

@@ -6,7 +6,7 @@ import { useGoBack } from '../useGoBack.js';
 import { useServices } from '../useServices.js';
 
 /** Returns the handler of Cancel. It and Android's Back ask before an unsaved note is discarded. */
-export function useCancelForm(hasUnsavedNote) {
+export function useCancelForm({ hasUnsavedNote, removeDraft }) {
   const { t } = useTranslation();
   const { backButton } = useServices();
   const { confirm } = useFeedback();
@@ -20,8 +20,10 @@ export function useCancelForm(hasUnsavedNote) {
       cancelLabel: t('mood.form.discard.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) goBack();
-  }, [confirm, goBack, t]);
+    if (!isConfirmed) return;
+    await removeDraft();
+    goBack();
+  }, [confirm, goBack, removeDraft, t]);
 
   useFocusEffect(
     useCallback(

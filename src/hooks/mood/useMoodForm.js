@@ -1,6 +1,6 @@
 import { countCharacters, MAX_NOTES_LENGTH } from 'afterword-functions/domain/limits';
 import { getInstant, getLocalTime } from 'afterword-functions/domain/localDates';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useNow } from '../useNow.js';
 import { useTimeZone } from '../useProfile.js';
 import { useServices } from '../useServices.js';
@@ -8,9 +8,10 @@ import { useServices } from '../useServices.js';
 /**
  * The state of a mood form that starts from `initialEntry` (`{ face, note, at, localDate }`).
  * `fields` is the edited entry, and `changes` holds only the fields that differ.
+ * An unsaved note is stored under `draftId` when the app leaves the foreground.
  */
-export function useMoodForm(initialEntry) {
-  const { clock } = useServices();
+export function useMoodForm(initialEntry, draftId) {
+  const { clock, appState, mood, logger } = useServices();
   const timeZone = useTimeZone();
   const now = Math.max(useNow(), clock.now());
   const [initialValues] = useState({
@@ -19,7 +20,10 @@ export function useMoodForm(initialEntry) {
     localDate: initialEntry.localDate,
     localTime: getLocalTime(initialEntry.at, timeZone),
   });
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState({
+    ...initialValues,
+    note: mood.noteDrafts.get(draftId) ?? initialValues.note,
+  });
   const { face, note, localDate, localTime } = values;
 
   // An unchanged time keeps its instant, which after travel may lie on another day of this zone.
@@ -31,7 +35,18 @@ export function useMoodForm(initialEntry) {
     Object.entries(fields).filter(([field, value]) => value !== initialEntry[field]),
   );
   const isInFuture = isMoved && movedDate > now;
-  const isNoteTooLong = 'note' in changes && countCharacters(note) > MAX_NOTES_LENGTH;
+  const hasUnsavedNote = 'note' in changes;
+  const isNoteTooLong = hasUnsavedNote && countCharacters(note) > MAX_NOTES_LENGTH;
+
+  useEffect(() => {
+    if (!hasUnsavedNote) {
+      mood.noteDrafts.remove(draftId).catch(logger.error);
+      return;
+    }
+    return appState.subscribe((state) => {
+      if (state !== 'active') mood.noteDrafts.put(draftId, note).catch(logger.error);
+    });
+  }, [appState, mood, logger, draftId, hasUnsavedNote, note]);
 
   return {
     values,
@@ -39,7 +54,8 @@ export function useMoodForm(initialEntry) {
     fields,
     changes,
     isInFuture,
-    hasUnsavedNote: 'note' in changes,
+    hasUnsavedNote,
+    removeDraft: () => mood.noteDrafts.remove(draftId).catch(logger.error),
     canSave: face !== null && !isInFuture && !isNoteTooLong,
   };
 }

@@ -39,6 +39,7 @@ export const mood = {
     replacesWithNote: 'This replaces your {{time}} check-in, and keeps its note.',
     delete: 'Delete check-in',
     deleted: 'Check-in deleted',
+    confirmDelete: { title: 'Delete this check-in?', message: 'Its note can’t be brought back.' },
     discard: {
       title: 'Discard this note?',
       message: 'What you wrote hasn’t been saved.',

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { pickOwnerFields } from '../records/ownerFields.js';
 import { createEntryMerger } from './createEntryMerger.js';
+import { createNoteDrafts } from './createNoteDrafts.js';
 import { findNearbyEntries, joinNotes, shiftInstant } from './replacementRule.js';
 
 /**
@@ -11,10 +12,11 @@ import { findNearbyEntries, joinNotes, shiftInstant } from './replacementRule.js
  * `store` holds the last check-in since launch as `lastEntry`, and the entry that it replaced as
  * `replacedEntry`. Either may be null.
  */
-export function createMood({ records, sync, clock, getTimeZone, logger }) {
+export function createMood({ records, sync, userPreferences, clock, getTimeZone, logger }) {
   const store = createStore(() => ({ lastEntry: null, replacedEntry: null }));
   const runExclusively = pLimit(1);
   const merger = createEntryMerger({ records, onReplace: handleReplace });
+  const noteDrafts = createNoteDrafts({ userPreferences });
   let unsubscribe = null;
 
   function handleReplace(latestId, olderEntry) {
@@ -85,6 +87,12 @@ export function createMood({ records, sync, clock, getTimeZone, logger }) {
     });
   }
 
+  /** Resolves to the deleted entry, or null when it was already gone. */
+  async function deleteEntry(id) {
+    await noteDrafts.remove(id);
+    return records.remove('moodEntries', id);
+  }
+
   /** Undoes a deletion. */
   async function restoreEntry(entry) {
     await records.create('moodEntries', pickOwnerFields('moodEntries', entry));
@@ -108,11 +116,12 @@ export function createMood({ records, sync, clock, getTimeZone, logger }) {
 
   return {
     store,
+    noteDrafts,
     checkIn,
     undoCheckIn,
     addEntry,
     updateEntry,
-    deleteEntry: (id) => records.remove('moodEntries', id),
+    deleteEntry,
     restoreEntry,
     mergeEntries,
     start,
