@@ -64,6 +64,20 @@ test('low disk space is announced before recording starts', async () => {
   expect(await screen.findByText('There’s room for about 30 min of recording.')).toBeOnTheScreen();
 });
 
+test('a recording belongs to the nearest appointment', async () => {
+  const phone = await launchOfflinePhone();
+  await phone.services.appointments.createSchedule({
+    therapistLabel: 'Dr. K',
+    weekday: 4,
+    time: '16:00',
+  });
+  await renderApp(phone, '/record');
+
+  await consentAndStart();
+
+  expect(await screen.findByRole('heading', { name: 'Session with Dr. K' })).toBeOnTheScreen();
+});
+
 test('Stop asks first, and Keep recording continues', async () => {
   const phone = await openRecording();
 

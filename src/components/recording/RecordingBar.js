@@ -15,7 +15,7 @@ function getWarningKey({ status, isSilent, isNearLimit }) {
   return isNearLimit ? 'recording.bar.nearLimit' : null;
 }
 
-/** Leads back to the open recording from any other screen. */
+/** Leads back to the open recording from any other screen, and keeps one in the history. */
 export function RecordingBar() {
   const { t } = useTranslation();
   const router = useRouter();
@@ -28,7 +28,7 @@ export function RecordingBar() {
   return (
     <Card
       aria-label={t('recording.bar.label', { status })}
-      onPress={() => router.navigate('/record')}
+      onPress={() => router.push('/record', { dangerouslySingular: true })}
       style={styles.bar}
     >
       <Icon name={icon} size={iconSize} color={color} />

@@ -6,14 +6,16 @@ import { useRecordedSec, useRecordingState } from '../../hooks/recording/useReco
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { formatDuration } from '../../utils/formatting.js';
 import { Button, Card, IconBadge, Text } from '../ui/index.js';
 
 function OfferCard({ title, message, primaryAction, secondaryAction }) {
+  const { isLargeText } = useTheme();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconBadge icon="shield-checkmark" pastel="mint" />
+        {!isLargeText && <IconBadge icon="shield-checkmark" pastel="mint" />}
         <View style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textSecondary">

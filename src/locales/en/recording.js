@@ -45,7 +45,7 @@ export const recording = {
     interrupted: {
       title: 'Recording was interrupted',
       message:
-        'A call or another app may have the microphone. Tap Resume to continue this session.',
+        'A call or another app may have the microphone. If recording doesn’t continue by itself afterwards, tap Resume.',
     },
     storageFull: {
       title: 'Your phone is almost full',
