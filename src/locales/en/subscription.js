@@ -47,7 +47,8 @@ export const subscription = {
       yearly: 'Subscribe for {{price}} a year',
       monthly: 'Subscribe for {{price}} a month',
     },
-    renewalTerms: 'Renews automatically until you cancel in {{store}}.',
+    renewalTerms:
+      'Renews automatically until you cancel it in your subscription settings in {{store}}.',
     terms: 'Terms',
     privacy: 'Privacy',
     busy: {

@@ -66,10 +66,16 @@ export function createCheckout({ billing, subscription, getProfile, network, log
       setStatus('offline');
       return;
     }
-    const askStore = (promise) => awaitStore(promise, () => setStatus('stalled'));
+    const attempt = { setStatus, askStore, hasStalled: false };
+    function askStore(promise) {
+      return awaitStore(promise, () => {
+        attempt.hasStalled = true;
+        setStatus('stalled');
+      });
+    }
     setStatus(busyStatus);
     try {
-      setStatus(await getFinalStatus({ askStore, setStatus }));
+      setStatus(await getFinalStatus(attempt));
     } catch (error) {
       logger.error(error);
       setStatus(failureStatus);
@@ -95,6 +101,8 @@ export function createCheckout({ billing, subscription, getProfile, network, log
       notFound: 'purchasing',
     });
     if (ownedStatus !== 'purchasing') return ownedStatus;
+    // The user has been told to try again, so the store's sheet must not open by itself later.
+    if (attempt.hasStalled) return 'idle';
 
     setStatus('purchasing');
     const accountToken = getProfile().billingAccountToken;

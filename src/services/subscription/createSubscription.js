@@ -20,7 +20,7 @@ const REJECTION_RESULTS = {
  */
 export async function createSubscription(dependencies) {
   const { billing, api, records, localStore, getProfile, uploads } = dependencies;
-  const { network, appState, linking, clock, logger } = dependencies;
+  const { network, appState, accountStore, linking, clock, logger } = dependencies;
   const unverifiedPurchase = await localStore.get('unverifiedPurchase');
   const store = createStore(() => ({ unverifiedPurchase }));
   let failureCount = 0;
@@ -131,6 +131,9 @@ export async function createSubscription(dependencies) {
     unsubscribers = [
       billing.subscribe(checkPlan),
       network.subscribe(checkPlan),
+      accountStore.subscribe((state, previous) => {
+        if (previous.isSignInRequired && !state.isSignInRequired) checkPlan();
+      }),
       appState.subscribe((state) => state === 'active' && checkPlan()),
     ];
     checkPlan();

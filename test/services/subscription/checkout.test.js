@@ -103,6 +103,16 @@ describe('purchase', () => {
     expect(getResult()).toEqual({ status: 'subscribed', plan: 'plus' });
   });
 
+  test('a store that answers after the timeout does not open its sheet by itself', async () => {
+    phone.adapters.billing.setMode('unresponsive');
+    const { completion } = await runUntilTimeout(() => phone.services.checkout.purchase('yearly'));
+
+    phone.adapters.billing.setMode('normal');
+    await completion;
+
+    expect(getResult()).toEqual({ status: 'idle', plan: 'free' });
+  });
+
   test("another account's subscription is not bought over", async () => {
     await addPurchaseOfOtherAccount(getContext());
     await phone.adapters.billing.restore();
