@@ -13,7 +13,10 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID } from './emulatorSettings.js';
 
 /** The emulators treat this token as the project's owner, whom the rules do not restrict. */
 const OWNER_TOKEN = 'owner';
-const BATCH_SIZE = 400;
+const RECORD_BATCH_SIZE = 400;
+
+/** The emulator accepts at most 4 MiB in one batch. */
+const TRANSCRIPT_BATCH_SIZE = 40;
 
 /** Writes what only a server may write. It runs on a phone, in the browser and in Node. */
 export function connectEmulatorAdmin(host = LOOPBACK_HOST) {
@@ -36,9 +39,10 @@ export function connectEmulatorAdmin(host = LOOPBACK_HOST) {
 
   /** Merges `records`, each `{ id, …fields }`, into a collection as a server write does. */
   async function writeRecords(uid, collection, records) {
-    for (let start = 0; start < records.length; start += BATCH_SIZE) {
+    const batchSize = collection === 'transcripts' ? TRANSCRIPT_BATCH_SIZE : RECORD_BATCH_SIZE;
+    for (let start = 0; start < records.length; start += batchSize) {
       const batch = writeBatch(firestore);
-      for (const { id, ...fields } of records.slice(start, start + BATCH_SIZE)) {
+      for (const { id, ...fields } of records.slice(start, start + batchSize)) {
         const path = collection === 'profile' ? [uid] : [uid, collection, id];
         const syncFields = { revision: increment(1), serverUpdatedAt: serverTimestamp() };
         batch.set(doc(firestore, 'users', ...path), { ...fields, ...syncFields }, { merge: true });

@@ -6,6 +6,9 @@ import { IconBadge } from './IconBadge.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+/** A word as long as "Appointments" must fit on one line of a 320 pt screen. */
+const TITLE_TYPE = { maxScale: 1.75 };
+
 /**
  * One row of a ListGroup. With `onPress` it is a button and ends in a chevron.
  * `leading` replaces the icon tile, and `trailing` replaces the chevron.
@@ -35,7 +38,11 @@ export function ListRow({
         <IconBadge icon={icon} color={isDestructive ? 'danger' : 'primary'} />
       )}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'}>
+        <Text
+          variant="bodyStrong"
+          typography={TITLE_TYPE}
+          color={isDestructive ? 'danger' : 'textPrimary'}
+        >
           {title}
         </Text>
         {subtitle ? (
