@@ -14,8 +14,11 @@ const MAX_OVERLAP = 0.7;
 const NEARBY_PENALTY = 2;
 const SAME_SEGMENT_PENALTY = 6;
 const SAME_KIND_PENALTY = 0.15;
-/** Two moments are nearby when less than this share of the session lies between them. */
-const NEARBY_SESSION_SHARE = 0.04;
+// Two moments are nearby when less than a share of the session lies between them. A short session
+// has few good passages, so it tolerates closer ones.
+const SHORT_SESSION_SEC = 1_500;
+const SHORT_SESSION_NEARBY_SHARE = 0.04;
+const LONG_SESSION_NEARBY_SHARE = 0.12;
 /** The score that each successive moment needs, so a thin session gives fewer. */
 const MIN_SCORES = [2, 2, 2, 3, 3, 12, 12, 12];
 /** A passage with only weak cues needs strong support from its context. */
@@ -58,7 +61,10 @@ function measureRedundancy(passage, other, nearbySec) {
 
 /** Picks greedily, each time the best passage after a penalty for resembling earlier picks. */
 function pickBestPassages(passages, markedPassages) {
-  const nearbySec = passages.at(-1).endSec * NEARBY_SESSION_SHARE;
+  const durationSec = passages.at(-1).endSec;
+  const nearbySec =
+    durationSec *
+    (durationSec < SHORT_SESSION_SEC ? SHORT_SESSION_NEARBY_SHARE : LONG_SESSION_NEARBY_SHARE);
   let candidates = passages.filter(
     (passage) =>
       isCandidate(passage) && markedPassages.every((marked) => isDistinct(passage, marked)),

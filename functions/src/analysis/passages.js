@@ -39,9 +39,9 @@ function trimEnd(words) {
   return isFillerPair(previous, last) ? trimEnd(words.slice(0, -2)) : words;
 }
 
-function isComplete(words) {
+function isComplete({ words, text }) {
   const last = words.at(-1);
-  const quoteMarkCount = words.flatMap(({ text }) => text.match(/["“”]/g) ?? []).length;
+  const quoteMarkCount = text.match(/["“”]/g)?.length ?? 0;
   if (/[-—]$/.test(last.text) || quoteMarkCount % 2 === 1) return false;
   return /[.!?]["”]?$/.test(last.text) || !DANGLING_WORDS.has(last.token);
 }
@@ -57,14 +57,17 @@ function createPassage(sentences) {
   if (words.length === 0) return null;
   const span = createSpan(words);
   return {
-    ...span,
+    words,
+    tokens: span.tokens,
+    text: span.text,
+    startSec: span.startSec,
     quote: span.text.replace(/^[-—]+|[,;:—-]+$/g, ''),
     endSec: words.at(-1).startSec,
     sentences,
     startIndex: words[0].index,
     endIndex: words.at(-1).index + 1,
     startsMidThought: CONTINUATION_WORDS.has(words[0].token) || /^[-—]/.test(words[0].text),
-    isComplete: isComplete(words),
+    isComplete: isComplete(span),
     isSensitive: sentences.some((sentence) => sentence.isSensitive),
     cues: sentences.flatMap((sentence) => sentence.cues),
   };

@@ -95,15 +95,18 @@ function measureReadabilityFeatures(passage, counters) {
   };
 }
 
+function sumWeightedFeatures(features) {
+  return Object.keys(features).reduce(
+    (sum, name) => sum + FEATURE_WEIGHTS[name] * features[name],
+    0,
+  );
+}
+
 /** Returns the score of `passage` as a key moment: a weighted sum of its features. */
 export function scorePassage(passage, counters) {
-  const features = {
-    ...measureContentFeatures(passage, counters),
-    ...measureVoiceFeatures(passage, counters),
-    ...measureReadabilityFeatures(passage, counters),
-  };
-  return Object.entries(features).reduce(
-    (sum, [feature, value]) => sum + FEATURE_WEIGHTS[feature] * value,
-    0,
+  return (
+    sumWeightedFeatures(measureContentFeatures(passage, counters)) +
+    sumWeightedFeatures(measureVoiceFeatures(passage, counters)) +
+    sumWeightedFeatures(measureReadabilityFeatures(passage, counters))
   );
 }
