@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '../locales/i18n.js';
 
 const CHANNEL_ID = 'nudges';
@@ -10,9 +11,10 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
-/** Android 13 shows its permission dialog only once a channel exists. On iOS this does nothing. */
-function createChannel() {
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** Android 13 shows its permission dialog only once a channel exists. */
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('nudges.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
     showBadge: false,

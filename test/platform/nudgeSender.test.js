@@ -1,9 +1,16 @@
+import channelModule from 'expo-notifications/build/NotificationChannelManager';
 import emitterModule from 'expo-notifications/build/NotificationsEmitterModule';
 import permissionsModule from 'expo-notifications/build/NotificationPermissionsModule';
 import schedulerModule from 'expo-notifications/build/NotificationScheduler';
+import { Platform } from 'react-native';
 import { createNudgeSender } from '../../src/platform/createNudgeSender.js';
 
 // Only the native halves are replaced, so the library's own validation and mapping run.
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  setNotificationChannelAsync: jest.fn(),
+}));
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -70,6 +77,17 @@ test('requesting permission reaches the system', async () => {
   await sender.requestPermission();
 
   expect(permissionsModule.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Android has its channel by the time permission is requested', async () => {
+  permissionsModule.requestPermissionsAsync.mockImplementationOnce(
+    async () => channelModule.setNotificationChannelAsync.mock.calls.length,
+  );
+
+  await sender.requestPermission();
+
+  const channelCount = await permissionsModule.requestPermissionsAsync.mock.results[0].value;
+  expect(channelCount).toBe(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('a listed nudge can be cancelled', async () => {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { launchSignedInPhone } from '../support/phones.js';
 import { navigate, press, renderApp, typeText } from '../support/renderApp.js';
 
@@ -11,6 +12,7 @@ let phone;
 beforeEach(async () => {
   phone = await launchSignedInPhone();
   phone.adapters.network.setOnline(false);
+  useKeyboardState.mockImplementation((select) => select({ isVisible: false }));
 });
 
 function getReflections() {
@@ -128,6 +130,16 @@ test('text over the limit is reported and kept', async () => {
 
   expect(await screen.findByText(/2 over the limit of 100,000/)).toBeOnTheScreen();
   expect(await phone.services.drafts.getAll()).toMatchObject([{ text }]);
+});
+
+test('Save, dictation and crisis help stay on screen above the keyboard', async () => {
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true }));
+
+  await renderApp(phone, '/reflection/new');
+
+  for (const name of ['Hide keyboard', 'Save', 'Dictate', 'Crisis help']) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
 });
 
 test('online dictation starts only after the user agrees', async () => {

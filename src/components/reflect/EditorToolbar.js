@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
@@ -50,7 +50,15 @@ export function EditorToolbar({ editor, isListening, isCompact, onDictate }) {
           isDisabled={isRecordingOpen}
           onPress={isListening ? dictation.finish : onDictate}
         />
-        <DiscardButton editor={editor} />
+        {isCompact ? (
+          <IconButton
+            icon="chevron-down"
+            label={t('reflect.editor.hideKeyboard')}
+            onPress={() => Keyboard.dismiss()}
+          />
+        ) : (
+          <DiscardButton editor={editor} />
+        )}
       </View>
       {showsCaption && (
         <Text variant="caption" typography={{ maxScale: 1.3 }} color="textSecondary" align="center">

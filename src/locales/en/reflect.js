@@ -40,6 +40,7 @@ export const reflect = {
     draftStatus: { saving: 'Saving draft…', saved: 'Draft saved', failed: 'Draft not saved' },
     draftFailed: 'This draft isn’t saved. Your phone may be out of space.',
     tooLong: 'Your text is kept as a draft. Shorten it to save.',
+    hideKeyboard: 'Hide keyboard',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Anything you haven’t saved will be gone.',
