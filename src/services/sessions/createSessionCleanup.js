@@ -16,7 +16,7 @@ function getIds(rows) {
  */
 export function createSessionCleanup(dependencies) {
   const { records, outbox, recording, localRecordings, uploads, transcripts } = dependencies;
-  const { playback, logger } = dependencies;
+  const { playback, sync, logger } = dependencies;
   const runExclusively = pLimit(1);
   const isDeleted = (sessionId) => records.isDeleted('sessions', sessionId);
   let unsubscribers = [];
@@ -88,9 +88,19 @@ export function createSessionCleanup(dependencies) {
   }
 
   function start() {
-    unsubscribers = ['sessions', ...DERIVED_COLLECTIONS].map((collection) =>
-      records.getStore(collection).subscribe(scheduleCleanup),
-    );
+    const collections = DERIVED_COLLECTIONS.filter((name) => name !== 'topicMentions');
+    unsubscribers = [
+      ...['sessions', ...collections].map((name) =>
+        records.getStore(name).subscribe(scheduleCleanup),
+      ),
+      // Only a load or a pull adds a deleted session's mention, so tagging causes no scan.
+      records.getStore('topicMentions').subscribe((_, previous) => {
+        if (previous.records === undefined) scheduleCleanup();
+      }),
+      sync.store.subscribe((state, previous) => {
+        if (state.pulledCount !== previous.pulledCount) scheduleCleanup();
+      }),
+    ];
     scheduleCleanup();
   }
 
