@@ -83,3 +83,13 @@ export function selectRecapRecords(journal, period) {
     moodEntries: journal.moodEntries.filter(({ at }) => at >= startAt),
   };
 }
+
+/** Returns whether the result of `selectRecapRecords` holds anything from within `period`. */
+export function hasNewRecords({ coveredSessions, reflections, moodEntries, homework }, period) {
+  return (
+    coveredSessions.some(({ at }) => at >= period.sessionsStartAt) ||
+    reflections.length > 0 ||
+    moodEntries.length > 0 ||
+    homework.some(({ status, createdAt }) => status === 'done' || createdAt >= period.startAt)
+  );
+}

@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   ListScreen,
+  Screen,
   ScreenHeader,
   SkeletonCard,
 } from '../../../src/components/ui/index.js';
@@ -26,31 +27,35 @@ export default function HomeworkScreen() {
     [homework, sessions],
   );
   const addAction = { label: t('homework.add'), onPress: () => router.push('/homework/edit') };
-  const emptyState = (
-    <EmptyState
-      icon="leaf"
-      pastel="mint"
-      title={t('homework.empty.title')}
-      message={t('homework.empty.message')}
-      action={addAction}
-    />
+  const refresh = useRefresh();
+  const header = (
+    <ScreenHeader title={t('homework.title')} trailing={<IconButton icon="add" {...addAction} />} />
   );
+
+  if (rows?.length === 0) {
+    return (
+      <Screen header={header} refresh={refresh}>
+        <EmptyState
+          icon="leaf"
+          pastel="mint"
+          title={t('homework.empty.title')}
+          message={t('homework.empty.message')}
+          action={addAction}
+        />
+      </Screen>
+    );
+  }
   return (
     <>
       <ListScreen
-        header={
-          <ScreenHeader
-            title={t('homework.title')}
-            trailing={<IconButton icon="add" {...addAction} />}
-          />
-        }
-        refresh={useRefresh()}
+        header={header}
+        refresh={refresh}
         data={rows ?? []}
         getItemType={(row) => row.status ?? 'section'}
         renderItem={({ item }) => (
           <HomeworkListItem row={item} onComplete={completeItemWithToast} />
         )}
-        ListEmptyComponent={rows ? emptyState : <SkeletonCard />}
+        ListEmptyComponent={<SkeletonCard />}
       />
       <Confetti completionCount={completionCount} />
     </>

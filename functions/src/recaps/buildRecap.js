@@ -1,4 +1,4 @@
-import { selectRecapRecords } from '../../domain/recap.js';
+import { hasNewRecords, selectRecapRecords } from '../../domain/recap.js';
 import { mentionsSelfHarm } from '../../domain/selfHarm.js';
 import { rankTopics } from './rankTopics.js';
 import { suggestBringUp } from './suggestBringUp.js';
@@ -24,15 +24,6 @@ function findHighlight({ collection, record }, moments) {
   return moment ? { collection: 'keyMoments', id: moment.id } : { collection, id: record.id };
 }
 
-function hasRecordsSince({ coveredSessions, reflections, moodEntries, homework }, period) {
-  return (
-    coveredSessions.some(({ at }) => at >= period.sessionsStartAt) ||
-    reflections.length > 0 ||
-    moodEntries.length > 0 ||
-    homework.some(({ status, createdAt }) => status === 'done' || createdAt >= period.startAt)
-  );
-}
-
 /**
  * Returns the generated fields of a recap. They refer to journal text by `{ collection, id }` and
  * never copy it, so text that the user edits or deletes does not live on in a recap.
@@ -51,7 +42,7 @@ export function buildRecap({ journal, period, occurrence, now, timeZone }) {
   const spareMoments = moments.filter(
     ({ id, bringUpAt }) => bringUpAt === null && !highlights.some((source) => source.id === id),
   );
-  const hasNewData = hasRecordsSince(selection, period);
+  const hasNewData = hasNewRecords(selection, period);
   return {
     summary: writeSummary(coveredSessions.length, sessionTopics),
     highlights,

@@ -1,5 +1,6 @@
 import {
   getRecapPeriod,
+  hasNewRecords,
   listCoveredSessions,
   selectRecapRecords,
   sortNewestFirst,
@@ -7,14 +8,7 @@ import {
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 
 const TEXT_FIELDS = { keyMoments: 'quote', reflections: 'body', homework: 'text' };
-export const GENERATED_FIELDS = [
-  'summary',
-  'highlights',
-  'hasNewData',
-  'bringUp',
-  'sessionIds',
-  'generatedAt',
-];
+export const GENERATED_FIELDS = ['summary', 'highlights', 'bringUp', 'sessionIds', 'generatedAt'];
 
 const MAX_EXCERPT_LENGTH = 300;
 
@@ -68,7 +62,8 @@ function isGenerated(journal, recap) {
  */
 export function buildRecapView({ journal, recap, occurrence, timeZone }) {
   const period = getRecapPeriod({ appointments: journal.appointments, occurrence, timeZone });
-  const { homework, moodEntries } = selectRecapRecords(journal, period);
+  const selection = selectRecapRecords(journal, period);
+  const { homework, moodEntries } = selection;
   const generated = isGenerated(journal, recap) ? recap : null;
   const markedSources = listMarkedSources(journal, period);
   const suggestions = (generated?.bringUp ?? []).filter(
@@ -77,7 +72,7 @@ export function buildRecapView({ journal, recap, occurrence, timeZone }) {
   return {
     previousOccurrence: period.previous,
     isGenerated: generated !== null,
-    hasNewData: generated?.hasNewData,
+    hasNewData: hasNewRecords(selection, period) || markedSources.length > 0,
     summary: generated?.summary ?? null,
     highlights: resolveSources(journal, generated?.highlights ?? []),
     markedItems: resolveSources(journal, markedSources),

@@ -42,7 +42,7 @@ export function createRecaps(dependencies) {
     if (storedRecap?.generatedAt && storedRecap.inputHash === inputHash) return;
     const { appointmentId, date: occurrenceDate } = occurrence;
     const { recap } = await api.call('generateRecap', { appointmentId, occurrenceDate, inputHash });
-    if (!isStopped) await records.applyServerRecords('recaps', [recap]);
+    await records.applyServerRecords('recaps', [recap]);
   }
 
   /** Resolves to false when the outbox could not be pushed, since the server would miss records. */
@@ -96,11 +96,12 @@ export function createRecaps(dependencies) {
     );
   }
 
-  /** A request in flight is not awaited, and its result is dropped. */
+  /** Resolves once the running refresh has ended. */
   function stop() {
     isStopped = true;
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     clearTimeout(timer);
+    return runExclusively(() => {});
   }
 
   return { store, refresh, watch, ...notes, start, stop };

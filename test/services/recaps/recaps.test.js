@@ -33,6 +33,21 @@ describe('generation', () => {
     expect(recap.userNotes).toBe('Ask about sleep');
   });
 
+  test('notes added to a generated recap reach the server beside its summary', async () => {
+    const { services } = await launchOnWednesday();
+    await services.recaps.refresh();
+
+    await services.recaps.saveNotes(
+      await services.records.get('recaps', RECAP_ID),
+      'Ask about sleep',
+    );
+    await services.sync.pushNow();
+
+    expect(
+      await emulatorAdmin.readDocument(`users/${services.uid}/recaps/${RECAP_ID}`),
+    ).toMatchObject({ summary: 'Mostly about work and boundaries.', userNotes: 'Ask about sleep' });
+  });
+
   test('a recap that is up to date is not requested again', async () => {
     const { services } = await launchOnWednesday();
     await services.recaps.refresh();
