@@ -55,6 +55,20 @@ export const scenes = {
     await capture('crisis-card');
   },
 
+  async longText({ page, capture, signIn, navigate, press }) {
+    const paragraphs = `${TYPED_TEXT} 🌱\n\nהיום היה יום ארוך, אבל הצלחתי לנוח קצת.\n\n`;
+    await signIn();
+    await capture('today-prompt', { height: 1000 });
+    await navigate('/reflection/new');
+    await fillEditor(page, paragraphs.repeat(640));
+    await press('Save');
+    await capture('over-limit');
+    await fillEditor(page, paragraphs.repeat(600));
+    await press('Save');
+    await page.getByRole('button', { name: 'Edit' }).waitFor();
+    await capture('long-reflection');
+  },
+
   async nudges({ page, capture, signIn, navigate, press }) {
     await signIn();
     await navigate('/settings/nudges');

@@ -11,6 +11,9 @@ import { ReflectionActions } from './ReflectionActions.js';
 import { ReflectionHeading } from './ReflectionHeading.js';
 import { WRITING_TYPOGRAPHY } from './writingTypography.js';
 
+/** Below a longer text the actions would be several screens away, so they go above it. */
+const MAX_SHORT_LENGTH = 1_500;
+
 function TextBlock({ text, isFirst, isLast }) {
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.surface };
@@ -28,6 +31,8 @@ export function ReflectionView({ reflection, onDelete }) {
   const { t } = useTranslation();
   const router = useRouter();
   const blocks = useMemo(() => splitIntoBlocks(reflection.body), [reflection.body]);
+  const isLong = reflection.body.length > MAX_SHORT_LENGTH;
+  const actions = <ReflectionActions reflection={reflection} onDelete={onDelete} />;
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -45,9 +50,10 @@ export function ReflectionView({ reflection, onDelete }) {
       renderItem={({ item, index }) => (
         <TextBlock text={item} isFirst={index === 0} isLast={index === blocks.length - 1} />
       )}
-      ListFooterComponent={<ReflectionActions reflection={reflection} onDelete={onDelete} />}
+      ListFooterComponent={isLong ? null : actions}
     >
       <ReflectionHeading reflection={reflection} />
+      {isLong && actions}
     </ListScreen>
   );
 }
