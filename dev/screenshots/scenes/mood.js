@@ -1,6 +1,6 @@
 import { MOOD_FACES } from 'afterword-functions/domain/collections';
 
-/** Replaces the history with `counts` entries of each face, one an hour before now. */
+/** Replaces the history with `counts` entries of each face, an hour apart and in the past. */
 function setFaceCounts(page, counts) {
   const faces = MOOD_FACES.flatMap((face, index) => Array(counts[index]).fill(face));
   return page.evaluate(async (entryFaces) => {
@@ -46,6 +46,8 @@ export const scenes = {
   async counts(scene) {
     const { page, capture, navigate } = scene;
     await signInLateInMonth(scene);
+    await navigate('/explore');
+    await capture('card-empty');
     await navigate('/mood');
     await capture('history-empty');
     await setFaceCounts(page, [0, 0, 0, 1, 0]);

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../useFeedback.js';
 import { useGoBack } from '../useGoBack.js';
@@ -11,8 +11,9 @@ export function useCancelForm({ hasUnsavedNote, removeDraft }) {
   const { backButton } = useServices();
   const { confirm } = useFeedback();
   const goBack = useGoBack();
+  const isFocused = useIsFocused();
 
-  const confirmDiscard = useCallback(async () => {
+  async function confirmDiscard() {
     const isConfirmed = await confirm({
       title: t('mood.form.discard.title'),
       message: t('mood.form.discard.message'),
@@ -23,13 +24,12 @@ export function useCancelForm({ hasUnsavedNote, removeDraft }) {
     if (!isConfirmed) return;
     await removeDraft();
     goBack();
-  }, [confirm, goBack, removeDraft, t]);
+  }
 
-  useFocusEffect(
-    useCallback(
-      () => (hasUnsavedNote ? backButton.intercept(confirmDiscard) : undefined),
-      [backButton, confirmDiscard, hasUnsavedNote],
-    ),
-  );
+  const handleBack = useEffectEvent(confirmDiscard);
+  useEffect(() => {
+    if (hasUnsavedNote && isFocused) return backButton.intercept(() => handleBack());
+  }, [backButton, hasUnsavedNote, isFocused]);
+
   return hasUnsavedNote ? confirmDiscard : goBack;
 }

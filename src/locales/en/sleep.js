@@ -5,7 +5,8 @@ export const sleep = {
   problems: {
     denied: {
       title: 'Sleep access is off',
-      message: 'To see your nights here, allow Afterword to read Sleep in Health Connect.',
+      message:
+        'To see your nights beside your mood, allow Afterword to read Sleep in Health Connect.',
     },
     unreadable: {
       title: 'No sleep could be read',
@@ -19,7 +20,7 @@ export const sleep = {
   },
   card: {
     subtitle: 'Last 7 nights',
-    average: 'Last 7 nights · {{duration}} on average',
+    average: '{{duration}} on average, last 7 nights',
     hours: '{{hours, number}} h',
     noSleep: 'No sleep recorded',
     empty: '{{provider}} has no sleep for the last 7 nights. New nights appear here by themselves.',
