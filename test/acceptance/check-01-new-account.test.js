@@ -18,6 +18,8 @@ async function signUpThroughScreens() {
   await press('Continue');
   await screen.findByText('Carry it into your week');
   await press('Continue');
+  await screen.findByRole('switch', { name: 'Face lock', checked: false });
+  await press('Open my journal');
   await screen.findByText(/Record your\sfirst session/);
   return phone;
 }
