@@ -31,3 +31,9 @@ jest.mock('expo-constants', () => {
   const expoConfig = { scheme: 'afterword', android: { package: 'com.example.afterword' } };
   return { ...constants, __esModule: true, default: { executionEnvironment: 'bare', expoConfig } };
 });
+
+// Loading the routes blocks Node past the emulators' keep-alive time, and Node's fetch, unlike a
+// phone's, does not retry on a connection that closed meanwhile. So no connection is reused.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (url, options) =>
+  nodeFetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
