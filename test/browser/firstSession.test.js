@@ -32,13 +32,14 @@ test(
     await press('Continue');
     await page.getByText('Carry it into your week').waitFor();
     await press('Continue');
+    await press('Open my journal');
 
     await press('Record');
     await press('My therapist agreed', 'checkbox');
     await press('Start recording');
     await page.getByRole('button', { name: 'Stop' }).waitFor();
     await press('Dev menu');
-    await press(/5 minutes/);
+    await press('Fast-forward 5 minutes');
     await press('Stop');
     await press('Stop and save');
     await page.getByRole('tab', { name: 'Transcript' }).waitFor();
