@@ -18,7 +18,7 @@ export default function SettingsScreen() {
       <HelpSection />
       <AccountSection />
       <Text variant="caption" color="textSecondary" align="center">
-        {t('settings.footer')}
+        {t('crisis.disclaimer')}
       </Text>
     </Screen>
   );

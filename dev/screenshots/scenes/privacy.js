@@ -17,11 +17,15 @@ export const scenes = {
   },
 
   async lock({ page, capture, signIn, press }) {
-    await signIn();
-    await page.evaluate(async () => {
-      await afterword.services.lock.setEnabled(true);
-      afterword.services.lock.lockNow();
-    });
+    await signIn({ isOnboarded: false });
+    await page.getByLabel('What do you call your therapist?').fill('Dr. K');
+    await press('Continue');
+    await page.getByText('Carry it into your week').waitFor();
+    await press('Continue');
+    await press('Face lock', 'switch');
+    await capture('onboarding-offer');
+    await press('Open my journal');
+    await page.evaluate(() => afterword.services.lock.lockNow());
     await capture('locked');
     await page.evaluate(async () => {
       afterword.services.biometrics.result = 'failed';

@@ -13,7 +13,6 @@ export const settings = {
   crisis: 'Crisis resources',
   email: 'Signed in as',
   password: 'Password',
-  footer: 'Afterword is a journal. It does not replace therapy, treatment or emergency care.',
   appearance: {
     title: 'Appearance',
     theme: 'Theme',
