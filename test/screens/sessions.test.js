@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchSignedInPhone } from '../support/phones.js';
-import { press, renderApp, typeText } from '../support/renderApp.js';
+import { navigate, press, renderApp, typeText } from '../support/renderApp.js';
 import {
   controlTranscriber,
   recordSession,
@@ -40,6 +40,17 @@ describe('playback', () => {
       await screen.findByRole('button', { name: /^1:05, /, selected: true }),
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  test('a link does not start the audio while the app is locked', async () => {
+    const { lock, biometrics, playback, sessionId } = await openSession();
+    await act(() => lock.setEnabled(true));
+    biometrics.result = 'failed';
+    await act(async () => lock.lockNow());
+
+    await navigate(`/session/${sessionId}?atSec=66&play=1`);
+
+    expect(playback.store.getState()).toMatchObject({ positionSec: 66, isPlaying: false });
   });
 
   test('the transcript follows a skip', async () => {

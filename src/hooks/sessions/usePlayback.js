@@ -15,12 +15,13 @@ export function usePlayback(sessionId, select) {
 
 /** Starts at the position of a link, and pauses when the screen loses focus. */
 export function usePlaybackLifecycle(sessionId, { atSec, shouldPlay }) {
-  const { playback } = useServices();
+  const { playback, lock } = useServices();
 
   useEffect(() => {
-    if (shouldPlay) playback.play(sessionId, atSec);
+    // A link can open this screen beneath the lock, where it must stay silent.
+    if (shouldPlay && !lock.store.getState().isLocked) playback.play(sessionId, atSec);
     else playback.seek(sessionId, atSec);
-  }, [playback, sessionId, atSec, shouldPlay]);
+  }, [playback, lock, sessionId, atSec, shouldPlay]);
 
   useFocusEffect(
     useCallback(
