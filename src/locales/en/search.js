@@ -1,1 +1,26 @@
-export const search = {};
+export const search = {
+  title: 'Search',
+  label: 'Search your journal',
+  clear: 'Clear search',
+  introTitle: 'Find what you remember',
+  introMessage: 'Look through your moments, reflections, homework and transcripts, even offline.',
+  topics: 'Browse by topic',
+  sections: {
+    sessions: 'Sessions',
+    keyMoments: 'Key moments',
+    reflections: 'Reflections',
+    homework: 'Homework',
+    moodEntries: 'Mood notes',
+    transcripts: 'In your transcripts',
+  },
+  showAll: 'Show all {{count, number}}',
+  showFewer: 'Show fewer',
+  scanning: 'Looking through transcripts…',
+  more: 'Look in older sessions',
+  failed: 'Some transcripts couldn’t be read just now. Nothing is lost.',
+  missing_one: '1 transcript isn’t on this phone yet. It can be searched once you’re online.',
+  missing_other:
+    '{{count}} transcripts aren’t on this phone yet. They can be searched once you’re online.',
+  emptyTitle: 'Nothing found',
+  emptyMessage: 'Try fewer words, or just the start of one.',
+};
