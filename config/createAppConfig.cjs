@@ -58,6 +58,8 @@ function createPlugins() {
       },
     ],
     'react-native-health-connect',
+    // The accelerometer needs no motion permission; only the unused pedometer does.
+    ['expo-sensors', { motionPermission: false }],
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-splash-screen',
@@ -92,7 +94,11 @@ function createAppConfig({ name, identifier, extra }) {
     android: {
       package: identifier,
       allowBackup: false,
-      permissions: ['android.permission.health.READ_SLEEP'],
+      permissions: [
+        'android.permission.health.READ_SLEEP',
+        // Without it, expo-sensors reads the accelerometer at 5 Hz from Android 12 on.
+        'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      ],
       blockedPermissions: BLOCKED_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/adaptive-icon.png'),

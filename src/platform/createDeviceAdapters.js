@@ -1,3 +1,4 @@
+import { accelerometer } from './accelerometer.js';
 import { appState } from './appState.js';
 import { audioPlayer } from './audioPlayer.js';
 import { backButton } from './backButton.js';
@@ -25,6 +26,7 @@ import { speechRecognizer } from './speechRecognizer.js';
 /** The adapters for the phone's own APIs. Each has a fake under test/fakes/. */
 export function createDeviceAdapters() {
   return {
+    accelerometer,
     appState,
     audioPlayer,
     backButton,

@@ -1,4 +1,5 @@
 import { createFakeNudgeSender } from '../../dev/nudges/createFakeNudgeSender.js';
+import { createFakeAccelerometer } from './accelerometer.js';
 import { createFakeAudioPlayer } from './audioPlayer.js';
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeHealthStore } from './healthStore.js';
@@ -25,6 +26,7 @@ export function createFakeDevice() {
   const clock = createFakeClock();
   const fileSystem = createFakeFileSystem();
   return {
+    accelerometer: createFakeAccelerometer(),
     appState: createFakeAppState(),
     audioPlayer: createFakeAudioPlayer(),
     backButton: createFakeBackButton(),

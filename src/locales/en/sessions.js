@@ -6,7 +6,8 @@ export const sessions = {
   readFrom: 'Read from {{offset}}',
   resurfacingOff: 'Afterword won’t bring this session back.',
   resurfacingOn: 'Afterword can bring this session back again.',
-  resurfacingNotice: 'This session stays out of your recaps, prompts and nudges.',
+  resurfacingNotice:
+    'This session stays out of your recaps, prompts and nudges. Your timeline shows only its date.',
   waitingForOtherPhone:
     'The rest of this session is on the phone that recorded it. Open Afterword there to finish.',
   noSpeechMessage:

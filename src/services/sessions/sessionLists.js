@@ -1,25 +1,13 @@
-import { getInstant, getLocalDate } from 'afterword-functions/domain/localDates';
+import { insertMonthHeaders } from '../../utils/datedLists.js';
 
 export function sortNewestFirst(sessions) {
   return [...sessions].sort((a, b) => (a.recordedAt < b.recordedAt ? 1 : -1));
 }
 
-/**
- * Returns list items, newest first: `{ id, monthStartDate }` before each month's `{ id, session }`.
- * The time zone is applied once a month, since conversions are slow on the phone.
- */
+/** Returns list items, newest first: `{ id, monthStartDate }` before each month's `{ id, session }`. */
 export function groupSessionsByMonth(sessions, timeZone) {
-  const items = [];
-  let monthStartAt = null;
-  for (const session of sortNewestFirst(sessions)) {
-    if (monthStartAt === null || session.recordedAt < monthStartAt) {
-      const monthStartDate = `${getLocalDate(session.recordedAt, timeZone).slice(0, 7)}-01`;
-      monthStartAt = getInstant({ localDate: monthStartDate, timeZone }).toISOString();
-      items.push({ id: monthStartDate, monthStartDate });
-    }
-    items.push({ id: session.id, session });
-  }
-  return items;
+  const items = sortNewestFirst(sessions).map((session) => ({ id: session.id, session }));
+  return insertMonthHeaders(items, timeZone, ({ session }) => session.recordedAt);
 }
 
 /** Returns a map from session ID to its `[{ mention, topic }]`. */
@@ -29,6 +17,8 @@ export function groupTopicsBySession(mentions, topics) {
   for (const mention of mentions) {
     if (mention.sourceType !== 'session' || !topicsById.has(mention.topicId)) continue;
     const entries = topicsBySessionId.get(mention.sourceId) ?? [];
+    // Two phones can each restore the same mention.
+    if (entries.some(({ topic }) => topic.id === mention.topicId)) continue;
     entries.push({ mention, topic: topicsById.get(mention.topicId) });
     topicsBySessionId.set(mention.sourceId, entries);
   }
