@@ -1,7 +1,5 @@
-// Hermes lacks the plural rules that i18next reads and the time zone offsets that @date-fns/tz
-// reads. It has Intl.getCanonicalLocales, and these polyfills need no Intl.Locale for English.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+// Hermes rejects some valid time zones and cannot report the offsets that @date-fns/tz reads.
+// English needs neither Intl.Locale nor Intl.PluralRules: i18next has the English plural rule.
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
