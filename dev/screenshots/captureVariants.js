@@ -14,10 +14,10 @@ const VARIANTS = [
   { screen: SMALL_PHONE, appearance: 'dark', textScale: 2 },
 ];
 
-async function applyVariant({ page, setScreen }, { screen, ...preferences }, height) {
+async function applyVariant({ page, setScreen }, { screen, ...preferences }, { height, settleMs }) {
   await setScreen({ ...screen, height: height ?? screen.height });
   await page.evaluate((changes) => afterword.services.preferences.update(changes), preferences);
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(settleMs);
 }
 
 function writeSideBySide(images, height, outputPath) {
@@ -33,17 +33,21 @@ function writeSideBySide(images, height, outputPath) {
 
 /**
  * Writes one image of the current screen: light and dark at 390 pt, then both at 320 pt with 200%
- * text. `height` makes the phones taller, to show a whole scrolling screen. Returns audit problems.
+ * text. `height` makes the phones taller, to show a whole scrolling screen, and `settleMs` waits for
+ * a long animation. Returns audit problems.
  */
-export async function captureVariants(preview, { name, outputDirectory, height }) {
+export async function captureVariants(
+  preview,
+  { name, outputDirectory, height, settleMs = SETTLE_MS },
+) {
   const images = [];
   let problems;
   for (const variant of VARIANTS) {
-    await applyVariant(preview, variant, height);
+    await applyVariant(preview, variant, { height, settleMs });
     images.push(await preview.page.screenshot({ style: '#dev-menu { display: none }' }));
     problems ??= await preview.page.evaluate(auditControls);
   }
-  await applyVariant(preview, VARIANTS[0]);
+  await applyVariant(preview, VARIANTS[0], { settleMs });
   await writeSideBySide(images, height ?? PHONE.height, join(outputDirectory, `${name}.png`));
   return problems;
 }
