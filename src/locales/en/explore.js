@@ -6,10 +6,7 @@ export const explore = {
     title: 'Your topics',
     tiltHint: '{{period}} · tilt to tumble',
     seeAll: 'See all topics',
-    more_one: '1 more topic',
-    more_other: '{{count}} more topics',
-    growing: 'More will join as you record and reflect.',
-    emptyHint: 'Tilt your phone and watch them tumble',
+    none: 'None yet',
     emptyMessage: 'What you talk and write about will gather here, growing each time it comes up.',
   },
   topics: {
@@ -31,8 +28,6 @@ export const explore = {
   topic: {
     title: 'Topic',
     since: 'First came up on {{date}}',
-    periodCount_one: '{{period}}, 1 mention',
-    periodCount_other: '{{period}}, {{count, number}} mentions',
     remove: 'Remove {{name}} from {{title}}, {{date}}',
     removeTitle: 'Not about {{name}}?',
     removeMessage: 'The session stays as it is. It just stops counting toward this topic.',
