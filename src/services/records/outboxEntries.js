@@ -74,7 +74,9 @@ export function getChangedTextFields(entry) {
   );
 }
 
-export function hasUnsentText(entry) {
+/** Whether `entry` holds text that becomes a new record if another phone deletes this one. */
+export function outlivesDeletion(entry) {
+  if (COLLECTIONS[entry.collection].isCreatedByServer) return false;
   return getChangedTextFields(entry).some((field) => entry.fields[field]);
 }
 
@@ -82,7 +84,7 @@ export function hasUnsentText(entry) {
 export function applyEntry(serverRecord, entry) {
   const isDeletedOnServer = serverRecord?.isDeleted === true;
   if (entry === null) return isDeletedOnServer ? null : serverRecord;
-  if (entry.isDeleted || (isDeletedOnServer && !hasUnsentText(entry))) return null;
+  if (entry.isDeleted || (isDeletedOnServer && !outlivesDeletion(entry))) return null;
   if (serverRecord === null || isDeletedOnServer) return { ...entry.fields, id: entry.recordId };
   return { ...serverRecord, ...pickFields(entry.fields, entry.changedFields) };
 }

@@ -58,15 +58,20 @@ export function createLocalStore({ scope, keyValueStore, secretStore, crypto }) 
     return cipherPromise;
   }
 
+  /** Adds `name`, a value or a kind of encrypted file that could not be read, to `losses`. */
+  function reportLoss(name) {
+    losses.setState(({ corruptNames }) => ({
+      corruptNames: [...new Set([...corruptNames, name])],
+    }));
+  }
+
   async function decodeValue(cipher, name, storedText) {
     if (storedText === null) return null;
     try {
       const bytes = await cipher.decrypt(base64.toByteArray(storedText));
       return JSON.parse(new TextDecoder().decode(bytes));
     } catch {
-      losses.setState(({ corruptNames }) => ({
-        corruptNames: [...new Set([...corruptNames, name])],
-      }));
+      reportLoss(name);
       return CORRUPT_VALUE;
     }
   }
@@ -107,5 +112,5 @@ export function createLocalStore({ scope, keyValueStore, secretStore, crypto }) 
     await secretStore.remove(secretName);
   }
 
-  return { losses, getCipher, get, getMany, set, remove, erase };
+  return { losses, reportLoss, getCipher, get, getMany, set, remove, erase };
 }

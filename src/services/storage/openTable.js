@@ -18,50 +18,61 @@ function canHoldRow(page, row, maxPageLength) {
   return length <= maxPageLength || length === getRowLength(row);
 }
 
+/** Reads past one missing page, so that it does not hide the pages after it. */
 async function readPages(localStore, getPageName) {
   const pages = [];
-  for (;;) {
+  do {
     const names = Array.from({ length: READ_BATCH_SIZE }, (_, i) => getPageName(pages.length + i));
-    for (const page of await localStore.getMany(names)) {
-      if (page === null) return pages;
-      pages.push(page);
-    }
-  }
+    pages.push(...(await localStore.getMany(names)));
+  } while (pages.slice(-2).some((page) => page !== null));
+  return pages.slice(0, pages.findLastIndex((page) => page !== null) + 1);
 }
 
 /**
  * Loads a table of `{ id, … }` rows into memory. Rows are stored in pages named `<name>/<index>`,
  * so a write encrypts one page and a load decrypts few values, whatever the number of rows.
- * A change is visible only once it is stored. `onPageLoss` runs before a corrupt page is emptied.
+ * A change is visible only once it is stored. `onPageLoss` runs before a lost page is emptied.
  */
 export async function openTable({ localStore, name, maxPageLength = MAX_PAGE_LENGTH, onPageLoss }) {
   const getPageName = (index) => `${name}/${index}`;
   const runExclusively = pLimit(1);
   const pages = [];
   const pageIndexById = new Map();
+  /** Pages whose stored value still holds a row that has moved, or cannot be read. */
+  const staleIndexes = new Set();
 
-  function writePage(index, page) {
-    return localStore.set(getPageName(index), [...page.values()]);
+  /** An interrupted move leaves a row on two pages. The later page has the newer row. */
+  function setPage(index, page) {
+    for (const id of pages[index]?.keys() ?? []) pageIndexById.delete(id);
+    for (const id of page.keys()) {
+      const earlierIndex = pageIndexById.get(id);
+      if (pages[earlierIndex]?.delete(id)) staleIndexes.add(earlierIndex);
+      pageIndexById.set(id, index);
+    }
+    pages[index] = page;
+  }
+
+  async function writePage(index, page) {
+    await localStore.set(getPageName(index), [...page.values()]);
+    staleIndexes.delete(index);
+    setPage(index, page);
+  }
+
+  async function rewriteStalePages() {
+    for (const index of staleIndexes) await writePage(index, pages[index]);
   }
 
   async function load() {
-    const staleIndexes = new Set();
     for (const [index, storedRows] of (await readPages(localStore, getPageName)).entries()) {
-      const isCorrupt = storedRows === CORRUPT_VALUE;
-      if (isCorrupt) {
+      const isLost = storedRows === CORRUPT_VALUE || storedRows === null;
+      if (isLost) {
+        localStore.reportLoss(getPageName(index));
         await onPageLoss?.();
         staleIndexes.add(index);
       }
-      pages.push(new Map());
-      for (const row of isCorrupt ? [] : storedRows) {
-        // A crash during a move leaves the row on two pages. The later page has the newer row.
-        const earlierIndex = pageIndexById.get(row.id);
-        if (pages[earlierIndex]?.delete(row.id)) staleIndexes.add(earlierIndex);
-        pages[index].set(row.id, row);
-        pageIndexById.set(row.id, index);
-      }
+      setPage(index, new Map(isLost ? [] : storedRows.map((row) => [row.id, row])));
     }
-    for (const index of staleIndexes) await writePage(index, pages[index]);
+    await rewriteStalePages();
     while (pages.at(-1)?.size === 0) {
       await localStore.remove(getPageName(pages.length - 1));
       pages.pop();
@@ -89,18 +100,14 @@ export async function openTable({ localStore, name, maxPageLength = MAX_PAGE_LEN
   }
 
   async function commitPages(changedPages) {
+    // A stale copy of a row would otherwise return at the next load, after the row is removed.
+    await rewriteStalePages();
     // New pages go first, so a moved row is stored before its old page drops it.
     const indexes = [...changedPages.keys()].sort((a, b) => a - b);
     const newIndexes = indexes.filter((index) => index >= pages.length);
     const existingIndexes = indexes.filter((index) => index < pages.length);
     for (const index of [...newIndexes, ...existingIndexes]) {
-      const page = changedPages.get(index);
-      await writePage(index, page);
-      for (const id of pages[index]?.keys() ?? []) {
-        if (!page.has(id) && pageIndexById.get(id) === index) pageIndexById.delete(id);
-      }
-      for (const id of page.keys()) pageIndexById.set(id, index);
-      pages[index] = page;
+      await writePage(index, changedPages.get(index));
     }
   }
 

@@ -89,8 +89,8 @@ export function createPuller({ uid, records, localStore, database, clock, onPage
   }
 
   /** Rejects with the first failure, after every collection has been tried. */
-  async function pullCollections(collections) {
-    const pulls = collections.map(pullCollection);
+  async function pullCollections(collections, onCollection) {
+    const pulls = collections.map((collection) => pullCollection(collection).then(onCollection));
     await Promise.allSettled(pulls);
     await Promise.all(pulls);
   }

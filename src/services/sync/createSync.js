@@ -13,14 +13,16 @@ const PUSH_DELAY_MS = 300;
  * Pushes the outbox after each edit, and pushes and pulls on launch, foreground and reconnect.
  *
  * `store` holds `isSyncing`, `hasFailed`, `isRestored` (false until the first full pull on this
- * phone) and `pulledCount` (records received since launch).
+ * phone, and again after a loss of cached records), `restoredFraction` (the share of collections
+ * that this pull has completed) and `pulledCount` (records received since launch).
  */
 export function createSync(dependencies) {
-  const { outbox, records, api, network, appState, userPreferences, logger } = dependencies;
+  const { uid, outbox, records, api, network, appState, userPreferences, logger } = dependencies;
   const store = createStore(() => ({
     isSyncing: false,
     hasFailed: false,
     isRestored: userPreferences.store.getState().isRestored,
+    restoredFraction: 0,
     pulledCount: 0,
   }));
   const pusher = createPusher(dependencies);
@@ -30,20 +32,34 @@ export function createSync(dependencies) {
   });
   const runExclusively = pLimit(1);
   let failureCount = 0;
+  let refetchCount = 0;
   let pushTimer = null;
   let retryTimer = null;
   let unsubscribers = [];
   let isStopped = false;
 
+  function setRestored(isRestored) {
+    store.setState({ isRestored, restoredFraction: 0 });
+    return userPreferences.update({ isRestored });
+  }
+
+  async function restore() {
+    const startRefetchCount = refetchCount;
+    let collectionCount = 0;
+    await puller.pullCollections(COLLECTION_NAMES, () => {
+      collectionCount += 1;
+      store.setState({ restoredFraction: collectionCount / COLLECTION_NAMES.length });
+    });
+    // A loss during this pull has queued another one, which completes the restore.
+    if (refetchCount === startRefetchCount) await setRestored(true);
+  }
+
   async function pushAndPull() {
     try {
       await pusher.pushOutbox();
     } finally {
-      await puller.pullCollections(COLLECTION_NAMES);
+      await (store.getState().isRestored ? puller.pullCollections(COLLECTION_NAMES) : restore());
     }
-    if (store.getState().isRestored) return;
-    await userPreferences.update({ isRestored: true });
-    store.setState({ isRestored: true });
   }
 
   function handleFailure(error) {
@@ -95,7 +111,8 @@ export function createSync(dependencies) {
 
   /** Fetches `collection` again in the background, after part of its cache was lost. */
   async function refetch(collection) {
-    await puller.resetCursor(collection);
+    refetchCount += 1;
+    await Promise.all([puller.resetCursor(collection), setRestored(false)]);
     syncNow();
   }
 
@@ -106,6 +123,8 @@ export function createSync(dependencies) {
   }
 
   function start() {
+    const isNewAccount = records.getLoaded('profile', uid)?.onboardedAt === null;
+    if (isNewAccount) setRestored(true).catch(logger.error);
     unsubscribers = [
       outbox.store.subscribe(schedulePush),
       network.subscribe((isOnline) => isOnline && syncNow()),

@@ -1,5 +1,5 @@
 import { COLLECTIONS } from 'afterword-functions/domain/collections';
-import { getChangedTextFields, hasUnsentText } from '../records/outboxEntries.js';
+import { getChangedTextFields, outlivesDeletion } from '../records/outboxEntries.js';
 import { pickFields, pickOwnerFields } from '../records/ownerFields.js';
 import { hashTextField } from '../records/textHashes.js';
 
@@ -12,10 +12,15 @@ function isUnseenText(entry, serverRecord, field) {
   );
 }
 
+/** Only whole parts count: "not tired" does not hold the note "tired". */
+function includesPart(text, part, separator) {
+  return (separator + text + separator).includes(separator + part + separator);
+}
+
 /** The containment checks make a replay after a lost response change nothing. */
 function joinTexts(serverText, localText, separator) {
-  if (!localText || serverText.includes(localText)) return serverText;
-  if (localText.includes(serverText)) return localText;
+  if (!localText || includesPart(serverText, localText, separator)) return serverText;
+  if (includesPart(localText, serverText, separator)) return localText;
   return serverText + separator + localText;
 }
 
@@ -56,6 +61,6 @@ function mergeUpdate(entry, serverRecord) {
 export function mergeEntry(entry, serverRecord) {
   if (entry.isDeleted) return mergeDeletion(entry, serverRecord);
   if (serverRecord === null) return { replacement: entry.fields };
-  if (serverRecord.isDeleted) return hasUnsentText(entry) ? { copy: entry.fields } : {};
+  if (serverRecord.isDeleted) return outlivesDeletion(entry) ? { copy: entry.fields } : {};
   return mergeUpdate(entry, serverRecord);
 }
