@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { LostUserNotice } from '../src/components/recovery/LostUserNotice.js';
 import { ProviderButtons } from '../src/components/signIn/ProviderButtons.js';
 import { WelcomeIllustration } from '../src/components/signIn/WelcomeIllustration.js';
 import { Button, CheckboxCard, Screen, Text } from '../src/components/ui/index.js';
@@ -24,6 +25,7 @@ export default function WelcomeScreen() {
 
   return (
     <Screen>
+      <LostUserNotice />
       <View style={styles.brand}>
         <WelcomeIllustration />
         <Text variant="display" style={styles.name}>

@@ -1,4 +1,5 @@
 const { join } = require('node:path');
+const { createWidgetPlugins } = require('./createWidgetPlugins.cjs');
 
 const LIGHT_BACKGROUND = '#E1F1FF';
 const DARK_BACKGROUND = '#0B1722';
@@ -19,7 +20,7 @@ function resolvePath(relativePath) {
   return join(__dirname, '..', relativePath);
 }
 
-function createPlugins() {
+function createPlugins(identifier) {
   return [
     ['expo-router', { sitemap: false }],
     'expo-font',
@@ -45,6 +46,7 @@ function createPlugins() {
     ],
     resolvePath('plugins/withoutPushEntitlement.cjs'),
     ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: '#0468B0' }],
+    ...createWidgetPlugins({ identifier, resolvePath }),
     resolvePath('plugins/withBackupExclusion.cjs'),
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_PURPOSE }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
@@ -106,7 +108,7 @@ function createAppConfig({ name, identifier, extra }) {
         monochromeImage: resolvePath('assets/monochrome-icon.png'),
       },
     },
-    plugins: createPlugins(),
+    plugins: createPlugins(identifier),
     extra,
   };
 }

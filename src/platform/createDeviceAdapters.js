@@ -1,4 +1,5 @@
 import { accelerometer } from './accelerometer.js';
+import { createHomeScreen } from '../widgets/createHomeScreen.js';
 import { appState } from './appState.js';
 import { audioPlayer } from './audioPlayer.js';
 import { backButton } from './backButton.js';
@@ -38,6 +39,7 @@ export function createDeviceAdapters() {
     fileSystem,
     hapticsEngine,
     healthStore,
+    homeScreen: createHomeScreen({ clock, crypto, keyValueStore, secretStore }),
     keepAwake,
     keyValueStore,
     linking,

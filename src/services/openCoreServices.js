@@ -10,7 +10,8 @@ export async function openCoreServices({ adapters, user, api }) {
   const localStore = createLocalStore({ ...adapters, scope: uid });
   const [outbox, userPreferences] = await Promise.all([
     openOutbox(localStore),
-    openPreferences(localStore, { isRestored: false }),
+    // Whether the lock was on is unknown after a loss, so it fails closed.
+    openPreferences(localStore, { isRestored: false }, { isFaceLockOn: true }),
   ]);
 
   const onCacheLoss = (collection) => sync.refetch(collection);

@@ -15,7 +15,7 @@ export async function openServices(adapters) {
   const account = createAccount({
     ...adapters,
     deviceStore,
-    openUserServices: (options) => openUserServices({ ...options, adapters }),
+    openUserServices: (options) => openUserServices({ ...options, adapters, deviceStore }),
   });
   const haptics = createHaptics({ ...adapters, account });
   const signIn = createSignIn({ ...adapters, account });
@@ -31,5 +31,9 @@ export async function openServices(adapters) {
   };
 
   await account.restore();
+  // A widget is blank until the app first draws it, and a restored backup can hold old counts.
+  if (account.store.getState().user === null) {
+    adapters.homeScreen.showWeek(null).catch(adapters.logger.error);
+  }
   return services;
 }

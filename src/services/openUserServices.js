@@ -11,6 +11,7 @@ import { createRecaps } from './recaps/createRecaps.js';
 import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
 import { createPrompts } from './prompts/createPrompts.js';
+import { createRecovery } from './recovery/createRecovery.js';
 import { createDrafts } from './reflections/createDrafts.js';
 import { createReflections } from './reflections/createReflections.js';
 import { createSleep } from './sleep/createSleep.js';
@@ -19,6 +20,7 @@ import { createTranscripts } from './sessions/createTranscripts.js';
 import { createCheckout } from './subscription/createCheckout.js';
 import { createSubscription } from './subscription/createSubscription.js';
 import { createUploadQueue } from './upload/createUploadQueue.js';
+import { createWidgets } from './widgets/createWidgets.js';
 
 /**
  * The features of a signed-in user, in dependency order. Each factory receives the adapters, the
@@ -56,13 +58,15 @@ const FEATURE_FACTORIES = {
   // Privacy and the phone
   lock: createLock,
   dataExport: createDataExport,
+  recovery: createRecovery,
+  widgets: createWidgets,
 };
 
-export async function openUserServices({ adapters, user, api, accountStore }) {
+export async function openUserServices({ adapters, user, api, ...appServices }) {
   const core = await openCoreServices({ adapters, user, api });
   const features = {};
   for (const [name, createFeature] of Object.entries(FEATURE_FACTORIES)) {
-    features[name] = await createFeature({ ...adapters, ...core, ...features, accountStore });
+    features[name] = await createFeature({ ...adapters, ...appServices, ...core, ...features });
   }
   const lifecycles = [core.sync, ...Object.values(features)];
 

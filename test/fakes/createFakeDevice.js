@@ -3,6 +3,7 @@ import { createFakeAccelerometer } from './accelerometer.js';
 import { createFakeAudioPlayer } from './audioPlayer.js';
 import { createFakeFileSystem } from './fileSystem.js';
 import { createFakeHealthStore } from './healthStore.js';
+import { createFakeHomeScreen } from './homeScreen.js';
 import { createFakeKeepAwake, createFakeRecorder } from './recorder.js';
 import { createFakeBilling } from './createFakeBilling.js';
 import { createFakeIdentityProviders } from './identityProviders.js';
@@ -38,6 +39,7 @@ export function createFakeDevice() {
     fileSystem,
     hapticsEngine: createFakeHapticsEngine(),
     healthStore: createFakeHealthStore(),
+    homeScreen: createFakeHomeScreen(),
     keepAwake: createFakeKeepAwake(),
     identityProviders: createFakeIdentityProviders(),
     supportEmail: 'support@example.com',

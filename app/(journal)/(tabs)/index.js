@@ -6,6 +6,8 @@ import { HomeSections } from '../../../src/components/home/HomeSections.js';
 import { Confetti } from '../../../src/components/homework/Confetti.js';
 import { CheckInCard } from '../../../src/components/mood/CheckInCard.js';
 import { RecoveredRecordingCard } from '../../../src/components/recording/RecoveredRecordingCard.js';
+import { LossCard } from '../../../src/components/recovery/LossCard.js';
+import { RestoreCard } from '../../../src/components/recovery/RestoreCard.js';
 import { ProcessingSessionCard } from '../../../src/components/sessions/ProcessingSessionCard.js';
 import { TabHeader } from '../../../src/components/shell/TabHeader.js';
 import { AllowanceNotice } from '../../../src/components/subscription/AllowanceNotice.js';
@@ -26,8 +28,14 @@ export default function HomeScreen() {
   );
   return (
     <>
-      <Screen isTab header={<TabHeader leading={settingsButton} />} refresh={useRefresh()}>
+      <Screen
+        isTab
+        header={<TabHeader leading={settingsButton} showsRestore={false} />}
+        refresh={useRefresh()}
+      >
         <Greeting />
+        <RestoreCard />
+        <LossCard />
         <RecoveredRecordingCard />
         <HomeHero />
         <ProcessingSessionCard />

@@ -17,9 +17,10 @@ function HeroSkeleton() {
 /** Only this branch loads reflections, so an account with recordings launches without them. */
 function HeroWithoutRecordings({ occurrence }) {
   const { sync } = useServices();
-  const isRestoring = useStore(sync.store, ({ isRestored, isSyncing }) => !isRestored && isSyncing);
+  const isRestored = useStore(sync.store, (state) => state.isRestored);
   const reflections = useRecords('reflections');
-  if (isRestoring || reflections === undefined) return <HeroSkeleton />;
+  if (!isRestored) return null;
+  if (reflections === undefined) return <HeroSkeleton />;
   if (reflections.some(({ kind }) => kind === 'sessionNote'))
     return <ScheduleHero occurrence={occurrence} />;
   return (

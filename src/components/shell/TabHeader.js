@@ -9,7 +9,7 @@ import { StatusNotice } from './StatusNotice.js';
 const CRISIS_TYPE = { fontSize: 13, maxScale: 1.25 };
 
 /** The fixed header of a tab: a `title` or `leading` control, `trailing` controls and crisis help. */
-export function TabHeader({ title, leading, trailing }) {
+export function TabHeader({ title, leading, trailing, showsRestore = true }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
@@ -31,7 +31,7 @@ export function TabHeader({ title, leading, trailing }) {
           </Touchable>
         </View>
       </View>
-      <StatusNotice />
+      <StatusNotice showsRestore={showsRestore} />
     </>
   );
 }

@@ -1,36 +1,18 @@
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
+import { FACE_VIEW_BOX, listFaceShapes } from '../../theme/faceShapes.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 
-/** Features in a 100 by 100 box. `eyeY` places round eyes, and `lines` holds every stroke. */
-const FEATURES = {
-  awful: { lines: 'M27 46q8 2 15-5M73 46q-8 2-15-5M35 71q15-17 30 0' },
-  low: { eyeY: 45, lines: 'M38 68q12-8 24 0' },
-  okay: { eyeY: 44, lines: 'M38 65h24' },
-  good: { eyeY: 43, hasBlush: true, lines: 'M36 61q14 13 28 0' },
-  great: {
-    hasBlush: true,
-    lines: 'M28 44q7-10 14 0M58 44q7-10 14 0',
-    openMouth: 'M35 57h30q-1 18-15 18t-15-18z',
-  },
-};
+const SHAPES_BY_TAG = { circle: Circle, ellipse: Ellipse, path: Path };
 
 /** Draws one of the five faces. It is decorative, so its parent carries the label. */
 export function MoodFace({ face, size }) {
   const { colors } = useTheme();
-  const { eyeY, hasBlush, lines, openMouth } = FEATURES[face];
-  const ink = colors.onPastel;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <Circle cx={50} cy={50} r={50} fill={colors.mood[face]} />
-      {eyeY && [36, 64].map((x) => <Circle key={x} cx={x} cy={eyeY} r={4.5} fill={ink} />)}
-      {hasBlush &&
-        [24, 76].map((x) => (
-          <Ellipse key={x} cx={x} cy={57} rx={7} ry={4.5} fill={colors.faceBlush} />
-        ))}
-      <Path d={lines} fill="none" stroke={ink} strokeWidth={4.5} strokeLinecap="round" />
-      {openMouth && (
-        <Path d={openMouth} fill={ink} stroke={ink} strokeWidth={3} strokeLinejoin="round" />
-      )}
+    <Svg aria-hidden width={size} height={size} viewBox={FACE_VIEW_BOX}>
+      {listFaceShapes(face, colors).map(({ tag, ...attributes }, index) => {
+        const Shape = SHAPES_BY_TAG[tag];
+        return <Shape key={index} {...attributes} />;
+      })}
     </Svg>
   );
 }

@@ -12,6 +12,7 @@ export { onboarding } from './onboarding.js';
 export { privacy } from './privacy.js';
 export { recap } from './recap.js';
 export { recording } from './recording.js';
+export { recovery } from './recovery.js';
 export { reflect } from './reflect.js';
 export { search } from './search.js';
 export { sessions } from './sessions.js';

@@ -66,7 +66,8 @@ export function createAccount({ auth, functions, deviceStore, locale, logger, op
       const { user: currentUser, userServices } = store.getState();
       if (currentUser?.uid === user.uid) {
         store.setState({ isSignInRequired: false });
-        userServices.sync.syncNow();
+        // The server rejects every write of a refused session.
+        userServices.sync.retryRejected().catch(logger.error);
         return;
       }
       await closeUser();

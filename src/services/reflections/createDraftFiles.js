@@ -14,15 +14,21 @@ export function createDraftFiles({ uid, fileSystem, localStore, logger }) {
     return `${directory}/${hashText(draftId)}${EXTENSION}`;
   }
 
-  /** Skips a file that fails authentication, as after a restored backup that lacks the key. */
+  /** A file that fails authentication is reported once and removed. */
   async function readAll() {
     const cipher = await localStore.getCipher();
     const names = fileSystem.listNames(directory).filter((name) => name.endsWith(EXTENSION));
     const drafts = [];
     for (const name of names) {
-      const bytes = await fileSystem.readBytes(`${directory}/${name}`);
+      const path = `${directory}/${name}`;
+      const bytes = await fileSystem.readBytes(path);
       const plainBytes = await cipher.decrypt(bytes).catch(logger.error);
-      if (plainBytes) drafts.push(JSON.parse(new TextDecoder().decode(plainBytes)));
+      if (plainBytes) {
+        drafts.push(JSON.parse(new TextDecoder().decode(plainBytes)));
+      } else {
+        localStore.reportLoss('drafts');
+        fileSystem.removeFile(path);
+      }
     }
     return drafts;
   }
