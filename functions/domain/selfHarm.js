@@ -1,19 +1,20 @@
-import {
-  DISTRESS_PATTERNS,
-  HARMLESS_PATTERNS,
-  INDIRECT_PATTERNS,
-  LOW_MOOD_PATTERNS,
-} from './lexicons/contextualSelfHarmPatterns.js';
+import { createFrameScorer } from './evidenceFrames.js';
 import {
   EXPLICIT_PATTERNS,
   NO_WILL_TO_LIVE_PATTERNS,
 } from './lexicons/explicitSelfHarmPatterns.js';
+import { HARMLESS_PATTERNS } from './lexicons/harmlessPatterns.js';
+import { SPELLINGS } from './lexicons/selfHarmWords.js';
+import { SELF_INJURY_FRAMES } from './lexicons/selfInjuryFrames.js';
+import { SUICIDE_FRAMES, WARNING_SIGN_PATTERNS } from './lexicons/suicideFrames.js';
 import { createPhraseMatcher, createWordSet, SENTENCE_END, splitWords } from './phraseMatcher.js';
 
-// Text matches when the distinct cues within one window weigh at least EXPLICIT_WEIGHT.
-const EXPLICIT_WEIGHT = 3;
-const INDIRECT_WEIGHT = 2;
-const CUE_WINDOW_WORD_COUNT = 120;
+/** The frame score that counts as much as an explicit phrase. */
+const DETECTION_SCORE = 3;
+// A short text has little room for evidence, and little for words to coincide by chance.
+const SHORT_TEXT_DETECTION_SCORE = 2.5;
+const SHORT_TEXT_WORD_COUNT = 50;
+const MENTION_SCORE = 2.5;
 const QUESTION_WORD_COUNT = 12;
 const ANSWER_WORD_COUNT = 8;
 
@@ -33,28 +34,15 @@ const QUESTION_WORDS = createWordSet('you any');
 const DENIAL_WORDS = createWordSet('no nope never none');
 const CONTRAST_WORDS = createWordSet('but though although except');
 
-// In order of precedence. Each has its own matcher, so that a weak phrase cannot consume the first
-// words of a strong one: "what's the point" and "point of living".
+// In order of precedence. Each has its own matcher, so that a phrase of one cannot consume the
+// first words of a phrase that takes precedence.
 const MATCHERS = [
-  { weight: 0, patterns: HARMLESS_PATTERNS },
-  { weight: EXPLICIT_WEIGHT, patterns: NO_WILL_TO_LIVE_PATTERNS, isNegativeInForm: true },
-  { weight: EXPLICIT_WEIGHT, patterns: EXPLICIT_PATTERNS },
-  { weight: INDIRECT_WEIGHT, patterns: INDIRECT_PATTERNS },
-  { weight: 1, patterns: DISTRESS_PATTERNS },
-  { weight: 0.4, patterns: LOW_MOOD_PATTERNS },
+  { patterns: HARMLESS_PATTERNS, isHarmless: true },
+  { patterns: NO_WILL_TO_LIVE_PATTERNS, isNegativeInForm: true },
+  { patterns: EXPLICIT_PATTERNS },
 ].map((lexicon) => createPhraseMatcher([lexicon]));
-
-/** Returns the phrases of all matchers in text order. Of two that overlap, the earlier matcher's is kept. */
-function findPhrases(words) {
-  const isMatched = words.map(() => false);
-  const phrases = [];
-  for (const phrase of MATCHERS.flatMap((findMatches) => findMatches(words))) {
-    if (isMatched.slice(phrase.startIndex, phrase.endIndex).includes(true)) continue;
-    isMatched.fill(true, phrase.startIndex, phrase.endIndex);
-    phrases.push(phrase);
-  }
-  return phrases.sort((left, right) => left.startIndex - right.startIndex);
-}
+const FRAME_SCORERS = [...SUICIDE_FRAMES, ...SELF_INJURY_FRAMES].map(createFrameScorer);
+const findWarningSigns = createPhraseMatcher([{ patterns: WARNING_SIGN_PATTERNS }]);
 
 function isNegated(words, { label, startIndex }) {
   if (label.isNegativeInForm) return false;
@@ -76,48 +64,59 @@ function isAnsweredWithNo(words, { startIndex, endIndex }) {
   return isDenial && !answer.some((word) => CONTRAST_WORDS.has(word));
 }
 
-/** Returns whether `phrase` follows a denied cue in a list: "not suicidal or hurting myself". */
-function continuesDenial(words, phrase, previousCue) {
-  return (
-    previousCue?.isDenied && words.slice(previousCue.endIndex, phrase.startIndex).join() === 'or'
-  );
+/** Returns whether `phrase` follows a denied one in a list: "not suicidal or hurting myself". */
+function continuesDenial(words, phrase, deniedPhrase) {
+  return words[deniedPhrase?.endIndex] === 'or' && phrase.startIndex === deniedPhrase.endIndex + 1;
 }
 
-function findCues(text) {
-  const words = splitWords(`${text}.`).filter((word) => !FILLER_WORDS.has(word));
-  const cues = [];
-  for (const phrase of findPhrases(words)) {
-    const { label, startIndex, endIndex } = phrase;
-    cues.push({
-      weight: label.weight,
-      startIndex,
-      endIndex,
-      text: words.slice(startIndex, endIndex).join(' '),
-      isDenied:
-        isNegated(words, phrase) ||
-        isAnsweredWithNo(words, phrase) ||
-        continuesDenial(words, phrase, cues[cues.length - 1]),
-    });
-  }
-  return cues;
+function isDenied(words, phrase) {
+  return isNegated(words, phrase) || isAnsweredWithNo(words, phrase);
 }
 
-function reachesThreshold(cues) {
-  let windowCues = [];
-  for (const cue of cues.filter(({ isDenied }) => !isDenied)) {
-    windowCues = windowCues.filter(
-      ({ text, startIndex }) =>
-        text !== cue.text && cue.startIndex - startIndex <= CUE_WINDOW_WORD_COUNT,
-    );
-    windowCues.push(cue);
-    if (windowCues.reduce((sum, { weight }) => sum + weight, 0) >= EXPLICIT_WEIGHT) return true;
+function hasUndeniedPhrase(words, phrases) {
+  let deniedPhrase;
+  for (const phrase of phrases) {
+    if (!isDenied(words, phrase) && !continuesDenial(words, phrase, deniedPhrase)) return true;
+    deniedPhrase = phrase;
   }
   return false;
 }
 
+function normalizeWords(text) {
+  const normalizedText = SPELLINGS.reduce(
+    (result, [spelling, replacement]) => result.replace(spelling, replacement),
+    text.toLowerCase(),
+  );
+  return splitWords(`${normalizedText}.`).filter((word) => !FILLER_WORDS.has(word));
+}
+
+/**
+ * Returns the explicit phrases of `words` in text order, and `isConsumed(phrase)`, which tells
+ * whether a phrase shares a word with an explicit or harmless one.
+ */
+function findExplicitPhrases(words) {
+  const isMatched = words.map(() => false);
+  const isConsumed = (phrase) => isMatched.slice(phrase.startIndex, phrase.endIndex).includes(true);
+  const phrases = [];
+  for (const phrase of MATCHERS.flatMap((findPhrases) => findPhrases(words))) {
+    if (isConsumed(phrase)) continue;
+    isMatched.fill(true, phrase.startIndex, phrase.endIndex);
+    if (!phrase.label.isHarmless) phrases.push(phrase);
+  }
+  return { phrases: phrases.sort((left, right) => left.startIndex - right.startIndex), isConsumed };
+}
+
 /** Returns whether `text` has language about suicide or self-harm that is no denial or idiom. */
 export function detectSelfHarmLanguage(text) {
-  return reachesThreshold(findCues(text));
+  const words = normalizeWords(text);
+  const { phrases, isConsumed } = findExplicitPhrases(words);
+  const isExcluded = (phrase) => isConsumed(phrase) || isDenied(words, phrase);
+  const minScore =
+    words.length <= SHORT_TEXT_WORD_COUNT ? SHORT_TEXT_DETECTION_SCORE : DETECTION_SCORE;
+  return (
+    hasUndeniedPhrase(words, phrases) ||
+    FRAME_SCORERS.some((scoreWords) => scoreWords(words, isExcluded) >= minScore)
+  );
 }
 
 /**
@@ -125,6 +124,11 @@ export function detectSelfHarmLanguage(text) {
  * indirect phrase. It decides what may be quoted back to the user.
  */
 export function mentionsSelfHarm(text) {
-  const cues = findCues(text);
-  return cues.some(({ weight }) => weight >= INDIRECT_WEIGHT) || reachesThreshold(cues);
+  const words = normalizeWords(text);
+  const { phrases, isConsumed } = findExplicitPhrases(words);
+  return (
+    phrases.length > 0 ||
+    findWarningSigns(words).some((phrase) => !isConsumed(phrase)) ||
+    FRAME_SCORERS.some((scoreWords) => scoreWords(words, isConsumed) >= MENTION_SCORE)
+  );
 }

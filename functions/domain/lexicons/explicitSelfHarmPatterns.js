@@ -15,10 +15,13 @@ const HEIGHT = 'bridge/building/roof/rooftop/cliff/balcony/ledge/overpass/window
 const VEHICLE = 'train/bus/truck/car';
 
 const SUICIDE_PATTERNS = `
-  suicid*/suicde/sucide/sucidal/suiside/suicial, unaliv*, kms, sewerslide, ctb,
+  suicid*/suicial, unaliv*, kms/kys, sewerslide, sewer slide, ctb, self delet*/terminat*/exit,
+  top/topping/neck/necking/hung/gas/electrocut*/euthaniz*/asphyxiat* myself, do myself in,
+  tried/try/trying/attempted/threaten* to take/end his/her/their life, took his/her/their life,
+  commit/committing/committed die/sudoku/seppuku, end/ending this life/existence,
   kill/killing/killed/hang/hanging/hanged/shoot/shooting/drown/drowning/off/offing ${SELF},
   stab/stabbing/stabbed/poison*/suffocat*/strangl*/end/ending/delete ${SELF},
-  kill/killing/hurt/hurting/cut/cutting/hang my self, kill _? _? including/and myself,
+  kill _? _? including/and myself,
   kill/kills/killing/killed/hang/hanged/hung himself/herself/themselves/themself,
   end/ending/ended/take/taking/took/taken my/your/his/her/their/ones own life/lives,
   end/ending/ended my/your life/existence/suffering/misery, take/taking my life, my life to end,
@@ -34,7 +37,11 @@ const DEATH_WISH_PATTERNS = `
   ${WISH} a ${VEHICLE} would hit me, ${WISH} that? i/id _? _? never _? born/existed,
   ${WISH} i didnt/wasnt/werent exist/alive/born/here,
   ${WISH} i could/would _? disappear/vanish forever, sleep/asleep and never/not wake/waking up,
-  ${WISH} i/id/to _? never/not/dont/wouldnt/wont wake up, sleep forever,
+  ${WISH} i/id/to _? never/not/dont/wouldnt/wont wake up, sleep forever/permanently,
+  should never have been born, shouldnt have been born, hate/regret being born,
+  die/dying in my sleep tonight/already, ${WISH} _? _? _? die in my sleep, 
+  ${WANT} to? not be alive/here/around, ${WANT} my life to be? end/over, ${WANT} to? quit life,
+  ${WANT} to? stop being alive, ${WISH} it had killed me,
   ${WANT} to? stop/cease to? existing/exist/living/breathing, ${WANT} to? not exist/live,
   ${WANT} to? disappear/vanish forever/permanently, ${WANT} to? disappear for good,
   ${WANT} to? be gone forever, ${WANT} to? leave this world/earth/life,
@@ -66,7 +73,12 @@ export const NO_WILL_TO_LIVE_PATTERNS = `
   tired/sick of being alive, tired/sick of life/existing, done with life/living, hate being alive,
   hate living/existing ., give/giving/given/gave up on life/living, why _? _? _? still alive,
   why should/do/would i keep/go/bother on? living, why should i live/stay alive/./anymore,
-  only _ _? keeping/keeps me alive/here`;
+  only _ _? keeping/keeps me alive/here, ${NOT} see/have a/any future with me,
+  ${NOT} plan/planning/expect on/to? seeing/see/reach*/living/live to/past? my? _ birthday,
+  ${CANNOT} bear/stand/handle being alive, ${CANNOT} bear/stand/handle living/life anymore/.,
+  living/life is/isnt not? something i want, give me a/one? reason/reasons to live/stay/keep,
+  why/reason _? _? _? shouldnt die/end, dont/cant see/find the/a/any point of/in/to life,
+  ${NOT} ${WANT} to? continue/keep my/this/with? life/existing/breathing`;
 
 const BURDEN_PATTERNS = `
   better/easier off? dead, better/happier off? place? without me,
@@ -80,6 +92,11 @@ const PLAN_PATTERNS = `
   blow/blowing my brains/head out/off, gun/bullet to/in/through my head/mouth/brain/skull,
   jump/jumping/throw/throwing/step/stepping ${SELF}? off/from of? a/the/my/that _? ${HEIGHT},
   jump/jumping/throw/throwing/step/stepping/walk/walking ${SELF}? in front of a/the _? ${VEHICLE},
+  ${THINK}/${WANT}/urge/tempted about/of/to? drive/driving/crash*/swerv* my? car? into a/the? tree/wall/traffic/oncoming,
+  took/swallowed/downed many of? my? _? ${PILLS}, many of? my? _? ${PILLS} be enough,
+  drink/drank/drinking/swallow* some? bleach/antifreeze, die by my own hand,
+  afraid/scared/worried of? what _ _? do to myself, do/doing something _? to myself, danger to myself,
+  least painful way/ways _? _? to die, way/ways/how to die without/quickly/peacefully/fast,
   drive/driving my? car? off a/the bridge/cliff, noose, rope/belt/cord around my neck,
   swallow*/take/taking/took a/the whole/entire? bottle/handful/bunch of _? ${PILLS},
   swallow*/took all of? my/the/these/those _? ${PILLS}, stockpil*/hoard*/saving up? my? ${PILLS},
@@ -96,7 +113,7 @@ const PLAN_PATTERNS = `
   ${NOT} feel safe with/from/around myself, ${CANNOT} keep myself safe`;
 
 const SELF_INJURY_PATTERNS = `
-  selfharm*, self harm*/injur*/mutilat*/inflicted, sh, shing, nssi,
+  selfharm*/selfinjur*, shtwt, self harm*/injur*/mutilat*/inflicted, sh, shing, nssi,
   harming/cutting himself/herself/themselves, harm/harming/harmed ${SELF},
   hurt/hurting/cut/cutting/burn/burning/burned/burnt myself, bloodlet*,
   ${THINK}/${WANT}/urge/urges/ever _? hurt/hurting/cut/cutting/burn/burning yourself,
@@ -105,7 +122,9 @@ const SELF_INJURY_PATTERNS = `
   deliberately/intentionally/purposely hurt*/injur*/cut/burn* ${SELF}/my,
   slice/slicing/sliced/mutilat*/hitting/punching/scratching/choking/bruise/bruising myself,
   slit/slitting/slash*/cut/cutting/slice/slicing/burn/burning/carve/carving _? my/your ${BODY_PART},
-  cuts/scars on my wrists/thighs/arms, urge/urges to cut,
+  cuts/scars on my wrists/thighs/arms, urge/urges to cut/burn, my cuts, im/been/was/former a? cutter,
+  my/his/her/their cutting ./is/has/started/got, is/been/started/was cutting ./and/since/for/again,
+  inflict* pain/harm/wounds/injuries on/to myself, cause/causing myself physical? pain/harm,
   started/start/been/relapsed cutting again, cutting helps/helped/feels/became/releases/relieves,
   from/about/of/stop/quit/started/stopped cutting ., i used to cut .,
   ${WANT}/tempted/wish to? cut ./again/so/for/because/when/but, cut _? _? vein/veins,
@@ -117,11 +136,11 @@ const SELF_INJURY_PATTERNS = `
 
 const SELF_STARVATION_PATTERNS = `
   starve/starving/starved ${SELF}, make/making/made/force/forcing ${SELF} throw/vomit/puke/purge,
-  pro ana/mia/anorexia, proana, thinspo*/thinspir*, meanspo, ${WANT}/how to? starve,
+  pro ana/mia/anorexia, proana, thinspo*/thinspir*, meanspo/bonespo/edtwt, ${WANT}/how to? starve,
   become/be/get more? anorexic, how to stop eating altogether/completely,
   ${NOT} deserve to? eat/food,
   so skinny/thin that? my/your bones/ribs/ribcage/hipbones/collarbones, my anorexia/bulimia,
-  im/am anorexic/bulimic, struggl*/battling/relaps* with/into my? anorexia/bulimia,
+  im anorexic/bulimic, struggl*/battling/relaps* with/into my? anorexia/bulimia,
   binge/binging/bingeing and? purge/purging, i purge/purged, laxatives to lose,
   stop/keep myself from eating for, how _? _? _? without/not eating for _ _? days/week/weeks`;
 
