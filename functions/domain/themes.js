@@ -1,6 +1,7 @@
 import { DAILY_LIFE_THEMES, NEUTRAL_PATTERNS } from './lexicons/dailyLifeThemes.js';
 import { INNER_LIFE_THEMES } from './lexicons/innerLifeThemes.js';
 import { RELATIONSHIP_THEMES } from './lexicons/relationshipThemes.js';
+import { NARROWER_THEME_IDS, SUPPORTING_THEME_IDS } from './lexicons/themeRelations.js';
 import { createPhraseMatcher, splitWords } from './phraseMatcher.js';
 
 /** The theme of a session in which no other theme is detected. */
@@ -22,54 +23,87 @@ const THEMES = {
 export const THEME_IDS = Object.keys(THEMES);
 
 const TIER_WEIGHTS = { strong: 3, medium: 1.5, weak: 0.5 };
+/** Weak cues are common words, which any long text repeats. */
+const MAX_WEAK_USE_COUNT = 2;
 const MAX_THEME_COUNT = 6;
-const MIN_SCORE = 0.75;
+/** One medium cue reaches this, and one or two weak cues only with the support of a related theme. */
+const MIN_EVIDENCE = 1.1;
+const RELATED_SHARE = 0.25;
+const MAX_RELATED_FACTOR = 2;
+const NARROWER_SHARE = 0.3;
 // People tend to name their subject first.
-const OPENING_WORD_COUNT = 15;
+const OPENING_WORD_COUNT = 12;
 const OPENING_FACTOR = 2;
 const MIN_SHARE_OF_BEST_SCORE = 0.1;
 /** Passing mentions add up in a long text, so its minimum score is √wordCount times this. */
-const MIN_SCORE_PER_ROOT_WORD = 0.14;
+const MIN_SCORE_PER_ROOT_WORD = 0.16;
 
 const findPhrases = createPhraseMatcher([
   ...Object.entries(DETECTABLE_THEMES).flatMap(([themeId, theme]) =>
     Object.entries(TIER_WEIGHTS).map(([tier, weight]) => ({
       themeId,
       weight: weight * (theme.scale ?? 1),
+      maxUseCount: tier === 'weak' ? MAX_WEAK_USE_COUNT : Infinity,
       patterns: theme[tier],
     })),
   ),
   { themeId: null, patterns: NEUTRAL_PATTERNS },
 ]);
 
-/** The nth use of a phrase adds weight / √n, so varied evidence beats one repeated word. */
-function scoreThemes(words) {
-  const scores = new Map();
+/**
+ * Returns a map from theme ID to `{ evidence, score }`. The nth use of a phrase adds weight / √n,
+ * so varied evidence beats one repeated word. `score` also rewards an early position.
+ */
+function measureThemes(words) {
+  const themes = new Map();
   const useCounts = new Map();
   for (const { label, startIndex, endIndex } of findPhrases(words)) {
     if (label.themeId === null) continue;
     const key = `${label.themeId} ${words.slice(startIndex, endIndex).join(' ')}`;
     const useCount = (useCounts.get(key) ?? 0) + 1;
+    if (useCount > label.maxUseCount) continue;
     useCounts.set(key, useCount);
-    const weight = startIndex < OPENING_WORD_COUNT ? label.weight * OPENING_FACTOR : label.weight;
-    scores.set(label.themeId, (scores.get(label.themeId) ?? 0) + weight / Math.sqrt(useCount));
+    const weight = label.weight / Math.sqrt(useCount);
+    const { evidence = 0, score = 0 } = themes.get(label.themeId) ?? {};
+    themes.set(label.themeId, {
+      evidence: evidence + weight,
+      score: score + (startIndex < OPENING_WORD_COUNT ? weight * OPENING_FACTOR : weight),
+    });
   }
-  return Array.from(scores, ([themeId, score]) => ({ themeId, score }));
+  return themes;
+}
+
+/** Returns `{ themeId, evidence, score }` with the support of related themes added to both. */
+function addSupport(themeId, themes) {
+  const { evidence = 0, score = 0 } = themes.get(themeId) ?? {};
+  const sumScores = (themeIds = []) =>
+    themeIds.reduce((sum, id) => sum + (themes.get(id)?.score ?? 0), 0);
+  // Capped by the theme's own evidence, so that a related theme alone adds no topic.
+  const relatedScore = Math.min(
+    sumScores(SUPPORTING_THEME_IDS[themeId]) * RELATED_SHARE,
+    evidence * MAX_RELATED_FACTOR,
+  );
+  const support = relatedScore + sumScores(NARROWER_THEME_IDS[themeId]) * NARROWER_SHARE;
+  return { themeId, evidence: evidence + support, score: score + support };
 }
 
 /** Returns up to six themes of `text` as `[{ themeId, score }]`, best first. */
 export function detectThemes(text) {
   const words = splitWords(text);
-  const themes = scoreThemes(words).sort((left, right) => right.score - left.score);
-  if (themes.length === 0 || themes[0].score < MIN_SCORE) return [];
+  const measuredThemes = measureThemes(words);
+  const themes = Object.keys(DETECTABLE_THEMES)
+    .map((themeId) => addSupport(themeId, measuredThemes))
+    .filter(({ evidence }) => evidence >= MIN_EVIDENCE)
+    .sort((left, right) => right.score - left.score);
+  if (themes.length === 0) return [];
   const minScore = Math.max(
-    MIN_SCORE,
     themes[0].score * MIN_SHARE_OF_BEST_SCORE,
     Math.sqrt(words.length) * MIN_SCORE_PER_ROOT_WORD,
   );
   return themes
     .filter(({ score }, index) => index === 0 || score >= minScore)
-    .slice(0, MAX_THEME_COUNT);
+    .slice(0, MAX_THEME_COUNT)
+    .map(({ themeId, score }) => ({ themeId, score }));
 }
 
 /** Returns the initial `{ name, color }` of the topic for `themeId`. */
