@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, Text as NativeText, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { buildExcerpt } from '../../services/search/buildExcerpt.js';
@@ -21,13 +22,16 @@ const COLLECTIONS_WITH_OFFSET = ['keyMoments', 'transcripts'];
 
 /** An excerpt of `match` with `terms` highlighted. It opens the match's source. */
 export function SearchResult({ match, terms }) {
+  const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const router = useRouter();
   const { formatDate } = useDateFormat();
   const { collection, record, text, at } = match;
   const parts = useMemo(() => buildExcerpt(text, terms), [text, terms]);
   const details = [formatDate(record.localDate ?? at)];
-  if (COLLECTIONS_WITH_OFFSET.includes(collection)) details.push(formatOffset(record.startSec));
+  if (COLLECTIONS_WITH_OFFSET.includes(collection)) {
+    details.push(t('search.offset', { offset: formatOffset(record.startSec) }));
+  }
   const matchStyle = [
     styles.match,
     { backgroundColor: colors.pastel.yellow, color: colors.onPastel },

@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { layOutMovableCircles } from '../../services/topics/topicCircles.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
-import { layOutCircles } from '../../utils/circleLayout.js';
 import { Button, Icon, Text } from '../ui/index.js';
 import { CircleCanvas } from './CircleCanvas.js';
 import { TopicsCardFrame, useCanvasWidth } from './TopicsCardFrame.js';
 
-const CANVAS_HEIGHT = 196;
+const CANVAS_HEIGHT = 216;
 const ICON_SIZE_PER_RADIUS = 0.8;
 
 /** An illustration, not data: `count` only sets the size of each circle. */
@@ -36,7 +36,7 @@ export function EmptyTopicsCard() {
   const width = useCanvasWidth();
   const circles = useMemo(() => {
     const items = ILLUSTRATION_ITEMS.map((item) => ({ ...item, color: colors.pastel[item.id] }));
-    return layOutCircles({ items, width, height: CANVAS_HEIGHT });
+    return layOutMovableCircles({ items, width, height: CANVAS_HEIGHT });
   }, [colors, width]);
   const period = t('explore.card.none');
 

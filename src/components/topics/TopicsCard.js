@@ -1,27 +1,28 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTopicJournal } from '../../hooks/topics/useTopicJournal.js';
 import { layOutTopicCircles } from '../../services/topics/topicCircles.js';
 import { selectFeaturedTopics } from '../../services/topics/topicCounts.js';
-import { SkeletonCard } from '../ui/index.js';
+import { SPACING } from '../../theme/metrics.js';
+import { SkeletonCard, Text } from '../ui/index.js';
 import { EmptyTopicsCard } from './EmptyTopicsCard.js';
 import { TopicCircles } from './TopicCircles.js';
 import { TopicsCardFrame, useCanvasWidth } from './TopicsCardFrame.js';
 
-const CANVAS_HEIGHT = 268;
+const CANVAS_HEIGHT = 284;
 
-/** This many circles settle in one row, so their canvas is lower. */
-const SPARSE_TOPIC_COUNT = 3;
-const SPARSE_CANVAS_HEIGHT = 196;
+/** By topic count. So few circles settle in one row, and would leave a full canvas empty. */
+const SPARSE_CANVAS_HEIGHTS = { 1: 148, 2: 148, 3: 216 };
 
 function FeaturedTopicsCard({ period, topicCounts }) {
   const { t } = useTranslation();
   const router = useRouter();
   const isMotionReduced = useReducedMotion();
   const width = useCanvasWidth();
-  const height = topicCounts.length <= SPARSE_TOPIC_COUNT ? SPARSE_CANVAS_HEIGHT : CANVAS_HEIGHT;
+  const height = SPARSE_CANVAS_HEIGHTS[topicCounts.length] ?? CANVAS_HEIGHT;
   const circles = useMemo(
     () => layOutTopicCircles({ topicCounts, width, height }),
     [topicCounts, width, height],
@@ -36,7 +37,13 @@ function FeaturedTopicsCard({ period, topicCounts }) {
         onPress: () => router.push(`/topics?period=${period}`),
       }}
       canvas={<TopicCircles circles={circles} width={width} height={height} />}
-    />
+    >
+      {height < CANVAS_HEIGHT && (
+        <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
+          {t('explore.card.growing')}
+        </Text>
+      )}
+    </TopicsCardFrame>
   );
 }
 
@@ -51,3 +58,7 @@ export function TopicsCard() {
     <FeaturedTopicsCard {...featured} />
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginTop: SPACING.sm },
+});

@@ -6,6 +6,7 @@ import { Button, Card, Text } from '../ui/index.js';
 
 /** The canvas extends this far into the card's padding, which gives the circles more room. */
 const CANVAS_OUTSET = 6;
+const HEADER_TYPE = { maxScale: 1.45 };
 
 export function useCanvasWidth() {
   return useCardWidth() + 2 * CANVAS_OUTSET;
@@ -17,15 +18,15 @@ export function TopicsCardFrame({ subtitle, action, canvas, children }) {
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="heading">
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="heading" typography={HEADER_TYPE} style={styles.title}>
             {t('explore.card.title')}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
+          {action && <Button variant="text" isCompact style={styles.action} {...action} />}
         </View>
-        {action && <Button variant="text" isCompact {...action} />}
+        <Text variant="caption" typography={HEADER_TYPE} color="textSecondary">
+          {subtitle}
+        </Text>
       </View>
       <View style={styles.canvas}>{canvas}</View>
       {children}
@@ -34,7 +35,10 @@ export function TopicsCardFrame({ subtitle, action, canvas, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  titles: { flex: 1, gap: 2 },
+  header: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  // The target stays 44 pt high without making the row taller than its title.
+  action: { marginVertical: -9 },
   canvas: { marginHorizontal: -CANVAS_OUTSET, marginBottom: -SPACING.xs },
 });

@@ -37,7 +37,7 @@ export function useCircleDrag({ simulation, index, isEnabled }) {
         });
     const thresholds = [-DRAG_THRESHOLD, DRAG_THRESHOLD];
     return Gesture.Race(
-      createPan().activeOffsetX(thresholds).failOffsetY(thresholds).withTestId(`drag-${index}`),
+      createPan().activeOffsetX(thresholds).failOffsetY(thresholds),
       createPan().activateAfterLongPress(HOLD_DURATION_MS),
     );
   }, [simulation, index, isEnabled, haptics, scale, hasDragged]);

@@ -6,6 +6,7 @@ export const explore = {
     title: 'Your topics',
     tiltHint: '{{period}} · tilt to tumble',
     seeAll: 'See all topics',
+    growing: 'More will join as you record and reflect.',
     none: 'None yet',
     emptyMessage: 'What you talk and write about will gather here, growing each time it comes up.',
   },
@@ -64,6 +65,6 @@ export const explore = {
       reflections_other: '{{count, number}} reflections written',
     },
     emptyTitle: 'Your story starts here',
-    emptyMessage: 'Sessions, insights and finished homework will line up here, month by month.',
+    emptyMessage: 'Sessions, insights and finished homework will line up here as you go.',
   },
 };

@@ -13,6 +13,7 @@ export const search = {
     moodEntries: 'Mood notes',
     transcripts: 'In your transcripts',
   },
+  offset: '{{offset}} in',
   showAll: 'Show all {{count, number}}',
   showFewer: 'Show fewer',
   scanning: 'Looking through transcripts…',

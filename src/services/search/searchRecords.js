@@ -8,7 +8,10 @@ const SOURCES = {
     instantField: 'recordedAt',
     getText: ({ title, defaultTitle }) => title ?? defaultTitle,
   },
-  keyMoments: { instantField: 'createdAt', getText: ({ quote, note }) => `“${quote}” ${note}` },
+  keyMoments: {
+    instantField: 'createdAt',
+    getText: ({ quote, note }) => (note ? `“${quote}” · ${note}` : `“${quote}”`),
+  },
   reflections: { instantField: 'createdAt', getText: ({ body }) => body },
   homework: {
     instantField: 'createdAt',
