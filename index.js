@@ -23,5 +23,5 @@ function getServices() {
 }
 
 registerRootComponent(function App() {
-  return <AppRoot getServices={getServices} routes={routes} />;
+  return <AppRoot adapters={adapters} getServices={getServices} routes={routes} />;
 });

@@ -23,7 +23,7 @@ async function getServices() {
 
 registerRootComponent(function DevApp() {
   return (
-    <AppRoot getServices={getServices} routes={routes}>
+    <AppRoot adapters={adapters} getServices={getServices} routes={routes}>
       <DevMenu admin={admin} />
     </AppRoot>
   );

@@ -31,7 +31,7 @@ function buildTranscript(durationSec, moments) {
   return { segments };
 }
 
-function addSession(history, { index, localDate, toInstant }) {
+function addSession(history, { index, localDate, toInstant, openHomeworkCount }) {
   const id = `sample-session-${index}`;
   const sample = pickCyclic(SAMPLE_SESSIONS, index);
   const recordedAt = toInstant(localDate, SESSION_TIME);
@@ -54,6 +54,7 @@ function addSession(history, { index, localDate, toInstant }) {
     consent: true,
     title: null,
     defaultTitle: createSessionTitle(sample.themeIds.map((themeId) => createTopic(themeId).name)),
+    themeIds: sample.themeIds,
     status: 'ready',
     durationSec: chunkCount * 60,
     chunkCount,
@@ -82,7 +83,7 @@ function addSession(history, { index, localDate, toInstant }) {
     createdAt: recordedAt,
     dismissed: index > 2,
   });
-  const isOpen = index < 2;
+  const isOpen = index < openHomeworkCount;
   history.homework.push({
     id: `${id}_homework`,
     text: sample.homework,
@@ -95,9 +96,13 @@ function addSession(history, { index, localDate, toInstant }) {
   });
 }
 
-function addReflection(history, { index, at }) {
+function addReflection(history, { index, at, paragraphCount }) {
   const id = `sample-reflection-${index}`;
-  const [topicId, body] = pickCyclic(SAMPLE_REFLECTIONS, index);
+  const [topicId] = pickCyclic(SAMPLE_REFLECTIONS, index);
+  const body = Array.from(
+    { length: paragraphCount },
+    (_, offset) => pickCyclic(SAMPLE_REFLECTIONS, index + offset)[1],
+  ).join('\n\n');
   const links = { promptId: null, appointmentId: null, bringUpAt: null };
   history.reflections.push({
     id,
@@ -121,6 +126,8 @@ export function buildSampleHistory({
   sessionCount = 26,
   moodCount = 150,
   reflectionCount = 90,
+  reflectionParagraphCount = 1,
+  openHomeworkCount = 2,
 }) {
   const toInstant = (localDate, localTime) =>
     getInstant({ localDate, localTime, timeZone }).toISOString();
@@ -157,11 +164,11 @@ export function buildSampleHistory({
     createdAt: toInstant(startDate, '09:00'),
   });
   for (let index = 0; index < sessionCount; index += 1) {
-    addSession(history, { index, localDate: getSessionDate(index), toInstant });
+    addSession(history, { index, localDate: getSessionDate(index), toInstant, openHomeworkCount });
   }
   for (let index = 0; index < reflectionCount; index += 1) {
     const at = toInstant(spreadDate(index, reflectionCount), `${21 - (index % 3)}:15`);
-    addReflection(history, { index, at });
+    addReflection(history, { index, at, paragraphCount: reflectionParagraphCount });
   }
   for (let index = 0; index < moodCount; index += 1) {
     const localDate = spreadDate(index, moodCount, moodDayCount);

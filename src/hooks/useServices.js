@@ -1,7 +1,7 @@
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-const ServicesContext = createContext(null);
+export const ServicesContext = createContext(null);
 
 export function ServicesProvider({ services, children }) {
   const userServices = useStore(services.account.store, (state) => state.userServices);

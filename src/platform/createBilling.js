@@ -15,6 +15,7 @@ function getNativeModule() {
  * - `getPlans()` resolves to `[{ id, displayPrice, price, currencyCode }]`.
  * - `purchase(planId, { accountToken })` resolves to `{ outcome, purchase }`. `outcome` is
  *   `purchased`, `pending`, `cancelled` or `alreadyOwned`, and only the first has a purchase.
+ *   It replaces a subscription to the other plan.
  * - `getEntitlement()` resolves to `{ plan, renewsAt, purchase }` from the phone's cache of the
  *   store account. Google Play does not tell the phone a renewal date, so there it is null.
  * - `restore()` refreshes that cache, which may prompt for a password, and resolves to the same.

@@ -33,7 +33,6 @@ export function createFakeDevice() {
     backButton: createFakeBackButton(),
     billing: createFakeBilling(),
     biometrics: createFakeBiometrics(),
-    clock: createFakeClock(),
     clock,
     crypto: webCrypto,
     fileSystem,

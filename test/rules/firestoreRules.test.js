@@ -199,6 +199,7 @@ test('the owner cannot edit a transcript', async () => {
 describe.each([
   'pendingAudio',
   'signInCodes',
+  'storeRequestCounts',
   'subscriptions',
   'accountDeletions',
   'users/UID/sessions/session/chunks',

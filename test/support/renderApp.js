@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 afterEach(stopPhones);
 
-const routes = requireContext(resolve('app'));
+export const routes = requireContext(resolve('app'));
 
 export async function navigate(url) {
   await act(async () => router.push(url));
@@ -23,7 +23,7 @@ export async function navigate(url) {
 /** Renders the real routes on a phone from test/support/phones.js, and opens `url`. */
 export async function renderApp(phone, url) {
   const getServices = async () => ({ ...phone.appServices, DateTimePicker: FakeDateTimePicker });
-  render(<AppRoot getServices={getServices} routes={routes} />);
+  render(<AppRoot adapters={phone.adapters} getServices={getServices} routes={routes} />);
   // Inside act, an error in the first render of the routes fails the test with its own message.
   await act(getServices);
   await screen.findAllByRole('button');

@@ -1,11 +1,21 @@
 import { getLocalDate } from '../../domain/localDates.js';
 import { detectSelfHarmLanguage } from '../../domain/selfHarm.js';
 import { detectThemes, FALLBACK_THEME_ID } from '../../domain/themes.js';
+import { isGarbled } from './grammar.js';
 import { findHomework } from './homework.js';
 import { findKeyMoments } from './keyMoments.js';
 import { createPrompts } from './prompts.js';
 import { flagSensitiveSentences } from './sensitiveSentences.js';
 import { splitSentences } from './sentences.js';
+
+/** A short session reports three themes at most, and one more for about each ten minutes of speech. */
+const BASE_THEME_COUNT = 3;
+const WORDS_PER_EXTRA_THEME = 1_200;
+
+function selectLeadingThemes(themes, sentences) {
+  const wordCount = sentences.reduce((total, { words }) => total + words.length, 0);
+  return themes.slice(0, BASE_THEME_COUNT + Math.floor(wordCount / WORDS_PER_EXTRA_THEME));
+}
 
 function detectSessionThemes(text) {
   const themes = detectThemes(text);
@@ -38,9 +48,13 @@ export function analyzeTranscript({
   }
 
   const text = sentences.map((sentence) => sentence.text).join(' ');
-  const themes = detectSessionThemes(text);
-  const themeIds = themes.map((theme) => theme.themeId);
+  const detectedThemes = detectSessionThemes(text);
+  const themes = selectLeadingThemes(detectedThemes, sentences);
+  const themeIds = detectedThemes.map((theme) => theme.themeId);
   const keyMoments = findKeyMoments({ sentences, markerOffsetsSec, themeIds });
+  const quotableMoments = isGarbled(sentences.flatMap((sentence) => sentence.words))
+    ? []
+    : keyMoments.filter((moment) => moment.isQuotable);
   const recordedDate = getLocalDate(recordedAt, timeZone);
   return {
     keyMoments: keyMoments.map(({ startSec, quote, note, source }) => ({
@@ -51,7 +65,7 @@ export function analyzeTranscript({
     })),
     themes,
     homework: findHomework({ sentences, recordedDate, nextAppointmentDate }),
-    prompts: createPrompts({ themes, keyMoments, usedPromptIds }),
+    prompts: createPrompts({ themes, quotableMoments, usedPromptIds }),
     hasSelfHarmLanguage: detectSelfHarmLanguage(text),
   };
 }

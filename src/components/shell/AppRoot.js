@@ -6,31 +6,35 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ServicesContext } from '../../hooks/useServices.js';
 import { i18n } from '../../locales/i18n.js';
 import { FONT_FILES } from '../../theme/fontFiles.js';
 import { ThemeProvider } from '../../theme/ThemeProvider.js';
 import { AppProviders } from './AppProviders.js';
 import { ErrorScreen } from './ErrorScreen.js';
 
-function useOpenedServices(getServices) {
+function useOpenedServices(getServices, logger) {
   const [result, setResult] = useState({});
   const [attemptCount, setAttemptCount] = useState(1);
   useEffect(() => {
     getServices().then(
       (services) => setResult({ services }),
-      (error) => setResult({ error }),
+      (error) => {
+        logger.error(error);
+        setResult({ error });
+      },
     );
-  }, [getServices, attemptCount]);
+  }, [getServices, logger, attemptCount]);
   return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
 }
 
 /**
- * The app. An entry passes `getServices`, which resolves to the services built on its adapters,
- * and `routes`, the module context of app/. `children` are drawn above the screens.
+ * The app. An entry passes its `adapters`, `getServices`, which resolves to the services built on
+ * them, and `routes`, the module context of app/. `children` are drawn above the screens.
  */
-export function AppRoot({ getServices, routes, children }) {
+export function AppRoot({ adapters, getServices, routes, children }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const { services, error, retry } = useOpenedServices(getServices);
+  const { services, error, retry } = useOpenedServices(getServices, adapters.logger);
   const canDrawText = areFontsLoaded || fontError !== null;
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -45,7 +49,9 @@ export function AppRoot({ getServices, routes, children }) {
           {canDrawText && error && (
             <SafeAreaProvider>
               <ThemeProvider>
-                <ErrorScreen retry={retry} />
+                <ServicesContext value={adapters}>
+                  <ErrorScreen retry={retry} />
+                </ServicesContext>
               </ThemeProvider>
             </SafeAreaProvider>
           )}

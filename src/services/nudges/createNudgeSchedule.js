@@ -1,3 +1,5 @@
+import { LIMIT_WARNING_ID } from '../recording/limitWarning.js';
+
 const INSTANTS_NAME = 'nudgeInstants';
 
 /** Longer than any calendar day in any zone. */
@@ -16,7 +18,10 @@ export function createNudgeSchedule({ nudgeSender, localStore }) {
   }
 
   async function cancelAllExcept(nudges) {
-    const scheduledIds = await nudgeSender.listScheduledIds();
+    // The recorder schedules and cancels its own notification.
+    const scheduledIds = (await nudgeSender.listScheduledIds()).filter(
+      (id) => id !== LIMIT_WARNING_ID,
+    );
     const keptIds = scheduledIds.filter((id) => nudges.some((nudge) => nudge.id === id));
     for (const id of scheduledIds.filter((id) => !keptIds.includes(id))) {
       await nudgeSender.cancel(id);

@@ -25,12 +25,10 @@ export function groupTopicsBySession(mentions, topics) {
   return topicsBySessionId;
 }
 
-/** Mentions carry no score, but the default title names the strongest topics, so those go first. */
-export function sortTopics(entries, { defaultTitle }) {
-  const title = defaultTitle?.toLowerCase() ?? '';
+/** Orders topics as the analyzer ranked them. Those that the user added follow, by name. */
+export function sortTopics(entries, { themeIds = [] }) {
   function getRank({ topic }) {
-    const titleIndex = title.indexOf(topic.name.toLowerCase());
-    return titleIndex === -1 ? title.length : titleIndex;
+    return themeIds.includes(topic.id) ? themeIds.indexOf(topic.id) : themeIds.length;
   }
   return [...entries].sort(
     (a, b) => getRank(a) - getRank(b) || (a.topic.name < b.topic.name ? -1 : 1),

@@ -1,5 +1,6 @@
 import { THEME_IDS } from 'afterword-functions/domain/themes';
 import { createPrompts } from 'afterword-functions/src/analysis/prompts';
+import { SAMPLE_LINES } from '../../../dev/sample/sampleLines.js';
 import { analyzeLines } from './analyzeLines.js';
 
 const REALIZATION = 'I realized that my boss has never once asked me to stay late.';
@@ -33,6 +34,12 @@ test('speech with no detectable theme gets the everyday theme', () => {
   expect(analyzeLines(['The bus came at nine.']).themes).toEqual([
     { themeId: 'everyday', score: 0 },
   ]);
+});
+
+test('a five-minute session reports only its three leading themes', () => {
+  const { themes } = analyzeLines(SAMPLE_LINES.map(({ text }) => text));
+
+  expect(themes.map(({ themeId }) => themeId)).toEqual(['work', 'boundaries', 'guilt']);
 });
 
 describe('prompts', () => {
