@@ -1,6 +1,7 @@
 import { createAppointments } from './appointments/createAppointments.js';
 import { createHomework } from './homework/createHomework.js';
 import { createDictation } from './dictation/createDictation.js';
+import { createDrafts } from './drafts/createDrafts.js';
 import { createDataExport } from './export/createDataExport.js';
 import { createLock } from './lock/createLock.js';
 import { createMood } from './mood/createMood.js';
@@ -12,7 +13,6 @@ import { createRecording } from './recording/createRecording.js';
 import { openLocalRecordings } from './recording/openLocalRecordings.js';
 import { createPrompts } from './prompts/createPrompts.js';
 import { createRecovery } from './recovery/createRecovery.js';
-import { createDrafts } from './reflections/createDrafts.js';
 import { createReflections } from './reflections/createReflections.js';
 import { createSleep } from './sleep/createSleep.js';
 import { createSessions } from './sessions/createSessions.js';

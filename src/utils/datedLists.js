@@ -1,11 +1,5 @@
 import { getInstant, getLocalDate } from 'afterword-functions/domain/localDates';
 
-/** Orders items by their ISO instant `at`. Items of one instant keep their order. */
-export function compareNewestFirst(left, right) {
-  if (left.at === right.at) return 0;
-  return left.at < right.at ? 1 : -1;
-}
-
 /**
  * Returns `items`, which are sorted newest first, with `{ id, monthStartDate }` before each month.
  * The time zone is applied once a month, since conversions are slow on the phone.

@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { EditMomentSheet } from '../../../src/components/sessions/EditMomentSheet.js';
-import { useRecord } from '../../../src/hooks/useRecords.js';
+import { useOpenedRecord } from '../../../src/hooks/useOpenedRecord.js';
 
 export default function EditMomentRoute() {
-  const moment = useRecord('keyMoments', useLocalSearchParams().id);
+  const moment = useOpenedRecord('keyMoments', useLocalSearchParams().id);
   if (moment === null) return <Redirect href="/sessions" />;
   return moment && <EditMomentSheet moment={moment} />;
 }

@@ -1,3 +1,4 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { StorageSummary } from '../../../src/components/sessions/StorageSummary.js';
@@ -14,7 +15,6 @@ import { useAction } from '../../../src/hooks/useAction.js';
 import { useFeedback } from '../../../src/hooks/useFeedback.js';
 import { useRecords } from '../../../src/hooks/useRecords.js';
 import { useServices } from '../../../src/hooks/useServices.js';
-import { sortNewestFirst } from '../../../src/services/sessions/sessionLists.js';
 
 export default function StorageRoute() {
   const { t } = useTranslation();
@@ -25,6 +25,7 @@ export default function StorageRoute() {
   const byteCounts = new Map(recordings.map(({ id, byteCount }) => [id, byteCount]));
   const storedSessions = sortNewestFirst(
     (allSessions ?? []).filter(({ id }) => byteCounts.has(id)),
+    'recordedAt',
   );
   const readySessions = storedSessions.filter(({ status }) => status === 'ready');
   const header = <ScreenHeader title={t('sessions.storage.title')} />;

@@ -1,7 +1,7 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useStore } from 'zustand';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
-import { sortNewestFirst } from '../../services/sessions/sessionLists.js';
 import { SessionRow } from './SessionRow.js';
 
 /** The newest recording of this phone that has stopped and is not ready yet, if there is one. */
@@ -13,6 +13,7 @@ export function ProcessingSessionCard() {
     (useRecords('sessions') ?? []).filter(
       ({ id, status }) => status !== 'ready' && finishedIds.has(id),
     ),
+    'recordedAt',
   );
   return session ? <SessionRow session={session} /> : null;
 }

@@ -24,6 +24,7 @@ export { ScreenHeader } from './ScreenHeader.js';
 export { SectionHeader } from './SectionHeader.js';
 export { SegmentedControl } from './SegmentedControl.js';
 export { Sheet } from './Sheet.js';
+export { SheetTextArea } from './SheetTextArea.js';
 export { SkeletonCard } from './SkeletonCard.js';
 export { SwitchRow } from './SwitchRow.js';
 export { Text } from './Text.js';

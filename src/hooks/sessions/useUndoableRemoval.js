@@ -14,9 +14,8 @@ export function useUndoableRemoval(collection) {
   );
   return async (id, message) => {
     const record = await records.remove(collection, id);
-    showToast({
-      message,
-      action: { label: t('common.undo'), onPress: () => restoreRecord(record) },
-    });
+    const undoAction = { label: t('common.undo'), onPress: () => restoreRecord(record) };
+    // `record` is null when another phone removed it first.
+    showToast({ message, action: record ? undoAction : undefined });
   };
 }

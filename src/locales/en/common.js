@@ -19,6 +19,12 @@ export const common = {
   crisisHelp: 'Crisis help',
   tooLong: 'This is {{excess, number}} over the limit of {{limit, number}} characters.',
   actionFailed: 'That didn’t go through. Nothing was lost, so please try again.',
+  discard: {
+    title: 'Discard what you wrote?',
+    message: 'Anything you haven’t saved will be gone.',
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
   faces: { awful: 'Awful', low: 'Low', okay: 'Okay', good: 'Good', great: 'Great' },
   tabs: { index: 'Home', sessions: 'Sessions', reflect: 'Reflect', explore: 'Explore' },
   record: 'Record',

@@ -63,6 +63,8 @@ export const privacy = {
     transcript: 'Transcript',
     audio: 'Audio',
     due: 'Due {{date}}',
+    bringUp: 'To bring up: {{text}}',
+    recapNotes: 'Your notes: {{text}}',
     homeworkStatuses: {
       suggested: 'Suggested',
       open: 'Open',

@@ -89,7 +89,6 @@ export const sessions = {
     allowResurfacing: 'Let this come back',
     delete: 'Delete session',
   },
-  discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
   rename: { title: 'Rename session', label: 'Title', empty: 'Give this session a title.' },
   removeTopic: {
     title: 'Which topic doesn’t fit?',

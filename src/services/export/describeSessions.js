@@ -1,5 +1,5 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { i18n } from '../../locales/i18n.js';
-import { sortNewestFirst } from '../sessions/sessionLists.js';
 import { getSessionTitle } from '../sessions/sessionTitles.js';
 
 /**
@@ -7,7 +7,7 @@ import { getSessionTitle } from '../sessions/sessionTitles.js';
  * a date and a number, so no text of the user becomes part of a path.
  */
 export async function describeSessions({ records, dates }) {
-  const sessions = sortNewestFirst(await records.getAll('sessions')).reverse();
+  const sessions = sortNewestFirst(await records.getAll('sessions'), 'recordedAt').reverse();
   await records.load('appointments');
   return new Map(
     sessions.map((session, index) => {

@@ -1,6 +1,8 @@
 import { i18n } from '../../locales/i18n.js';
+import { createExcerpt } from '../../utils/excerpt.js';
 import { formatDuration, formatOffset } from '../../utils/formatting.js';
 import { findGeneralPrompt } from '../prompts/generalPrompts.js';
+import { getSourceText } from '../recaps/sourceText.js';
 import { renderLink, renderText } from './journalHtml.js';
 
 function sortByField(rows, field) {
@@ -81,10 +83,20 @@ export function listJournalSections({ records, sessionsById, draftRows, dates })
     renderText('p', note),
   ];
 
-  const renderRecap = ({ occurrenceDate, summary, userNotes }) => [
+  /** A recap refers to the records that it quotes. A deleted one leaves no line. */
+  function renderRecapSource({ collection, id, text }) {
+    const record = records.getLoaded(collection, id);
+    if (record === null) return '';
+    const heading = text && i18n.t('privacy.journal.bringUp', { text });
+    const quote = createExcerpt(getSourceText(collection, record) ?? '');
+    return renderText('p', heading) + renderText('blockquote', quote);
+  }
+
+  const renderRecap = ({ occurrenceDate, summary, highlights = [], bringUp = [], userNotes }) => [
     renderDetails(dates.formatDate(occurrenceDate)),
-    renderText('p', summary),
-    renderText('p', userNotes),
+    renderText('h3', summary),
+    ...[...highlights, ...bringUp].map(renderRecapSource),
+    renderText('p', userNotes && i18n.t('privacy.journal.recapNotes', { text: userNotes })),
   ];
 
   const listRows = (collection, dateField) => sortByField(getRows(collection), dateField);

@@ -1,6 +1,6 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { createStore } from 'zustand/vanilla';
 import { foldText } from '../../utils/foldText.js';
-import { sortNewestFirst } from '../sessions/sessionLists.js';
 import { containsTerms } from './searchTerms.js';
 
 /** The scan yields to the event loop after this much work, a quarter of a frame. */
@@ -32,7 +32,10 @@ export function createTranscriptScan({ records, transcripts, clock, logger, sess
   async function listSessions() {
     const sessions = await records.getAll('sessions');
     const includedIds = new Set(sessionIds);
-    return sortNewestFirst(sessions.filter(({ id }) => includedIds.has(id)));
+    return sortNewestFirst(
+      sessions.filter(({ id }) => includedIds.has(id)),
+      'recordedAt',
+    );
   }
 
   async function findMatches(session) {

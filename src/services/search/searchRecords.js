@@ -1,4 +1,4 @@
-import { compareNewestFirst } from '../../utils/datedLists.js';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { foldText } from '../../utils/foldText.js';
 import { containsTerms } from './searchTerms.js';
 
@@ -37,7 +37,7 @@ function searchCollection({ collection, records, terms }) {
     const id = `${collection}/${record.id}`;
     matches.push({ id, collection, record, text, at: record[instantField] });
   }
-  return matches.sort(compareNewestFirst);
+  return sortNewestFirst(matches, 'at');
 }
 
 /**

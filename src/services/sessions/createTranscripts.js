@@ -1,7 +1,7 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../../utils/RequestError.js';
-import { sortNewestFirst } from './sessionLists.js';
 
 const INDEX_NAME = 'transcriptIds';
 
@@ -68,7 +68,7 @@ export async function createTranscripts(dependencies) {
     const missingSessions = (await records.getAll('sessions')).filter(
       ({ id, status }) => status === 'ready' && !cachedIds.has(id),
     );
-    for (const { id } of sortNewestFirst(missingSessions)) {
+    for (const { id } of sortNewestFirst(missingSessions, 'recordedAt')) {
       if (isStopped || !network.isOnline()) return;
       await fetchSegments(id);
     }

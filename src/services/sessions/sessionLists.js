@@ -1,12 +1,12 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { insertMonthHeaders } from '../../utils/datedLists.js';
-
-export function sortNewestFirst(sessions) {
-  return [...sessions].sort((a, b) => (a.recordedAt < b.recordedAt ? 1 : -1));
-}
 
 /** Returns list items, newest first: `{ id, monthStartDate }` before each month's `{ id, session }`. */
 export function groupSessionsByMonth(sessions, timeZone) {
-  const items = sortNewestFirst(sessions).map((session) => ({ id: session.id, session }));
+  const items = sortNewestFirst(sessions, 'recordedAt').map((session) => ({
+    id: session.id,
+    session,
+  }));
   return insertMonthHeaders(items, timeZone, ({ session }) => session.recordedAt);
 }
 

@@ -1,5 +1,5 @@
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
-import { compareNewestFirst } from '../../utils/datedLists.js';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { groupTopicsBySession, sortTopics } from '../sessions/sessionLists.js';
 import { listMilestones } from './milestones.js';
 
@@ -87,9 +87,9 @@ export function buildTimeline(journal, limit = Infinity) {
   // The self-harm check is the costly part, so it stops once `limit` entries are found.
   const buildEntries = createEntryBuilder(journal);
   const entries = [];
-  for (const source of [...sessions, ...homework].sort(compareNewestFirst)) {
+  for (const source of sortNewestFirst([...sessions, ...homework], 'at')) {
     if (entries.length >= limit) break;
     entries.push(...buildEntries(source));
   }
-  return [...milestones, ...entries].sort(compareNewestFirst).slice(0, limit);
+  return sortNewestFirst([...milestones, ...entries], 'at').slice(0, limit);
 }

@@ -1,4 +1,4 @@
-import { compareNewestFirst } from '../../utils/datedLists.js';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 
 const EARLY_MILESTONE_COUNTS = [1, 5, 10, 25];
 const MILESTONE_INTERVAL = 50;
@@ -12,8 +12,7 @@ function isMilestoneCount(count) {
  * `{ collection, record, at }` of one collection. Its source is the record that reached `count`.
  */
 export function listMilestones(sources) {
-  return [...sources]
-    .sort(compareNewestFirst)
+  return sortNewestFirst(sources, 'at')
     .reverse()
     .flatMap((source, index) => {
       const count = index + 1;

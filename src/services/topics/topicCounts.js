@@ -1,4 +1,4 @@
-import { compareNewestFirst } from '../../utils/datedLists.js';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { getPeriodBounds } from '../../utils/periods.js';
 
 export const TOPIC_PERIODS = ['month', 'year', 'all'];
@@ -70,5 +70,5 @@ export function listMentionSources({ mentions, sessions, reflections }) {
     const mentionIds = [...(sourcesById.get(sourceId)?.mentionIds ?? []), mentionId];
     sourcesById.set(sourceId, { id: sourceId, at, sourceType, record, mentionIds });
   }
-  return [...sourcesById.values()].sort(compareNewestFirst);
+  return sortNewestFirst(sourcesById.values(), 'at');
 }

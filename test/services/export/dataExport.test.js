@@ -2,6 +2,8 @@ import { parseChunk } from 'afterword-functions/domain/audio/chunks';
 import { createDateFormatter } from '../../../src/services/export/createDateFormatter.js';
 import { createUnreachableError } from '../../../src/utils/RequestError.js';
 import { readSharedArchive } from '../../support/exportArchive.js';
+import { launchPhoneWithJournal } from '../../support/journalPhone.js';
+import { buildHomework, buildJournal } from '../../support/journalRecords.js';
 import { launchSignedInPhone, stopPhones, waitForState } from '../../support/phones.js';
 import { NOISE_AUDIO } from '../../support/recordingDevice.js';
 import {
@@ -40,6 +42,19 @@ test('the archive holds a session as JSON, in the journal and as a text transcri
     '[0:02] How has the week been?',
   );
   expect(archive.readJson('manifest.json').isPhoneOnly).toBe(false);
+});
+
+test('a recap in the journal quotes the records that it refers to', async () => {
+  const journal = buildJournal({ homework: [buildHomework()] });
+  const phone = await launchPhoneWithJournal({ journal, now: '2027-05-12T22:00:00Z' });
+  await phone.services.recaps.refresh();
+
+  const archive = await exportArchive(phone);
+
+  const recapSection = archive.readText('journal.html').split('<section id="recaps">')[1];
+  expect(recapSection).toMatch(
+    /Resting isn’t something I have to earn.*To bring up: How your homework is going.*Leave work by six/,
+  );
 });
 
 test('the billing token is left out', async () => {
