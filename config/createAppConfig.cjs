@@ -1,27 +1,20 @@
 const { join } = require('node:path');
+const { ANDROID_PERMISSIONS, BLOCKED_PERMISSIONS } = require('./androidPermissions.cjs');
 const { createWidgetPlugins } = require('./createWidgetPlugins.cjs');
+const { PRIVACY_MANIFEST } = require('./privacyManifest.cjs');
+const { PURPOSES } = require('./purposes.cjs');
 
 const LIGHT_BACKGROUND = '#E1F1FF';
 const DARK_BACKGROUND = '#0B1722';
-
-const FACE_ID_PURPOSE = 'Afterword uses Face ID to keep your journal locked to everyone but you.';
-
-/** Android permissions that libraries declare and the app does not use. */
-const BLOCKED_PERMISSIONS = [
-  'android.permission.ACTIVITY_RECOGNITION',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-];
 
 /** Both project roots share this file, so paths into the repository are absolute. */
 function resolvePath(relativePath) {
   return join(__dirname, '..', relativePath);
 }
 
-function createPlugins(identifier) {
+function createPlugins({ identifier, isDevelopmentBuild }) {
   return [
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
@@ -31,38 +24,34 @@ function createPlugins(identifier) {
     [
       'expo-audio',
       {
-        microphonePermission:
-          'Afterword uses the microphone when you record a session or speak a reflection.',
+        microphonePermission: PURPOSES.microphone,
         enableBackgroundRecording: true,
         enableBackgroundPlayback: false,
       },
     ],
-    [
-      'expo-speech-recognition',
-      {
-        speechRecognitionPermission:
-          'Afterword turns a spoken reflection into text. It asks before using online dictation.',
-      },
-    ],
+    ['expo-speech-recognition', { speechRecognitionPermission: PURPOSES.speechRecognition }],
     resolvePath('plugins/withoutPushEntitlement.cjs'),
     ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: '#0468B0' }],
     ...createWidgetPlugins({ identifier, resolvePath }),
     resolvePath('plugins/withBackupExclusion.cjs'),
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_PURPOSE }],
-    ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: PURPOSES.faceId }],
+    ['expo-local-authentication', { faceIDPermission: PURPOSES.faceId }],
     [
       '@kingstinct/react-native-healthkit',
       {
-        NSHealthShareUsageDescription:
-          'Afterword shows your sleep beside your mood. It stays on this phone and is never changed.',
-        NSHealthUpdateUsageDescription: false,
+        NSHealthShareUsageDescription: PURPOSES.healthRead,
+        NSHealthUpdateUsageDescription: PURPOSES.healthWrite,
         background: false,
       },
     ],
     'react-native-health-connect',
-    // The accelerometer needs no motion permission; only the unused pedometer does.
-    ['expo-sensors', { motionPermission: false }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    resolvePath('plugins/withHealthPolicyLink.cjs'),
+    ['expo-sensors', { motionPermission: PURPOSES.motion }],
+    // Health Connect needs API level 26. An app built with the iOS 27 SDK needs scenes to launch.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     [
       'expo-splash-screen',
       {
@@ -76,8 +65,8 @@ function createPlugins(identifier) {
   ];
 }
 
-/** The Expo configuration of the production app and of the dev entry. */
-function createAppConfig({ name, identifier, extra }) {
+/** The Expo configuration of the production app and of the development build. */
+function createAppConfig({ name, identifier, isDevelopmentBuild = false, extra }) {
   return {
     name,
     slug: 'afterword',
@@ -92,15 +81,12 @@ function createAppConfig({ name, identifier, extra }) {
       bundleIdentifier: identifier,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
+      privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
       package: identifier,
       allowBackup: false,
-      permissions: [
-        'android.permission.health.READ_SLEEP',
-        // Without it, expo-sensors reads the accelerometer at 5 Hz from Android 12 on.
-        'android.permission.HIGH_SAMPLING_RATE_SENSORS',
-      ],
+      permissions: ANDROID_PERMISSIONS,
       blockedPermissions: BLOCKED_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/adaptive-icon.png'),
@@ -108,9 +94,18 @@ function createAppConfig({ name, identifier, extra }) {
         monochromeImage: resolvePath('assets/monochrome-icon.png'),
       },
     },
-    plugins: createPlugins(identifier),
+    plugins: createPlugins({ identifier, isDevelopmentBuild }),
     extra,
   };
 }
 
-module.exports = { createAppConfig };
+/** It has its own identifier, so it installs beside the production app, and needs no settings. */
+function createDevelopmentConfig() {
+  return createAppConfig({
+    name: 'Afterword Dev',
+    identifier: 'app.afterword.dev',
+    isDevelopmentBuild: true,
+  });
+}
+
+module.exports = { createAppConfig, createDevelopmentConfig };
