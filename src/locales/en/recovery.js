@@ -39,7 +39,8 @@ export const recovery = {
       audio: 'The audio of some sessions, and any of it that hadn’t uploaded',
       drafts: 'An unsaved draft',
     },
-    settings: 'This phone’s settings. Face lock is on to be safe, and sleep is off.',
+    settings:
+      'This phone’s settings and unsaved check-in notes. Face lock is on to be safe, and sleep is off.',
     appearance: 'Your appearance and crisis-line choices',
     dismiss: 'Got it',
   },

@@ -51,8 +51,15 @@ export function createCollectionCache({ collection, localStore, outbox, onPageLo
       const cachedRevision = table.get(record.id)?.revision ?? 0;
       return cachedRevision === 0 || record.revision > cachedRevision;
     });
-    await table.putMany(newerRecords);
-    return newerRecords.map((record) => record.id);
+    const ids = newerRecords.map((record) => record.id);
+    try {
+      await table.putMany(newerRecords);
+    } catch (error) {
+      // The pages that were written no longer count as newer, so a retry would not show them.
+      refresh(ids);
+      throw error;
+    }
+    return ids;
   }
 
   async function overwriteFields(ids, fields) {

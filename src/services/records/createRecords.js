@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES } from 'afterword-functions/domain/collections';
 import pLimit from 'p-limit';
+import { mergeWithUnsentEntry } from '../sync/mergeEntry.js';
 import { createCollectionCache } from './createCollectionCache.js';
 import {
   buildCreationEntry,
@@ -28,6 +29,11 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
     caches[entry.collection].refresh([entry.recordId]);
   }
 
+  async function insert(collection, fields, recordId = crypto.createId()) {
+    await saveEntry(buildCreationEntry({ collection, recordId, fields }));
+    return { ...fields, id: recordId };
+  }
+
   /** Resolves to the record, or null when it is missing or deleted. */
   async function get(collection, id) {
     await caches[collection].load();
@@ -45,16 +51,14 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
     const parsedFields = parseNewFields(collection, fields);
     return runExclusively(async () => {
       const existingRecord = id === undefined ? null : await get(collection, id);
-      if (existingRecord !== null) return existingRecord;
-      const recordId = id ?? crypto.createId();
-      await saveEntry(buildCreationEntry({ collection, recordId, fields: parsedFields }));
-      return { ...parsedFields, id: recordId };
+      return existingRecord ?? insert(collection, parsedFields, id);
     });
   }
 
   /**
    * Resolves to the updated record. An editor passes the record that it started from, or last
-   * saved, as `baseRecord`, so that text which arrived from another phone meanwhile is kept.
+   * saved, as `baseRecord`, so that text which was saved elsewhere meanwhile is kept. If that
+   * needs a new record at once, the result is that record.
    */
   async function update(collection, id, changes, { baseRecord } = {}) {
     assertValidChanges(collection, changes);
@@ -62,16 +66,10 @@ export function createRecords({ localStore, outbox, crypto, onCacheLoss }) {
       const record = (await get(collection, id)) ?? baseRecord;
       if (!record) throw new Error(`${collection} has no record with id ${id}`);
       const previousEntry = outbox.get(getEntryId(collection, id));
-      await saveEntry(
-        buildUpdateEntry({
-          collection,
-          previousEntry,
-          record,
-          baseRecord: baseRecord ?? record,
-          changes,
-        }),
-      );
-      return { ...record, ...changes };
+      const edit = { collection, previousEntry, record, baseRecord: baseRecord ?? record };
+      const merged = mergeWithUnsentEntry({ ...edit, changes });
+      if (merged.changes) await saveEntry(buildUpdateEntry({ ...edit, changes: merged.changes }));
+      return merged.copy ? insert(collection, merged.copy) : { ...record, ...changes };
     });
   }
 

@@ -1,5 +1,9 @@
 import { COLLECTIONS } from 'afterword-functions/domain/collections';
-import { getChangedTextFields, outlivesDeletion } from '../records/outboxEntries.js';
+import {
+  buildUpdateEntry,
+  getChangedTextFields,
+  outlivesDeletion,
+} from '../records/outboxEntries.js';
 import { pickFields, pickOwnerFields } from '../records/ownerFields.js';
 import { hashTextField } from '../records/textHashes.js';
 
@@ -63,4 +67,16 @@ export function mergeEntry(entry, serverRecord) {
   if (serverRecord === null) return { replacement: entry.fields };
   if (serverRecord.isDeleted) return outlivesDeletion(entry) ? { copy: entry.fields } : {};
   return mergeUpdate(entry, serverRecord);
+}
+
+/**
+ * An editor can outlast a change on its own phone, which it then conflicts with as if another
+ * phone had made it. Takes the arguments of `buildUpdateEntry`, and returns `{ changes?, copy? }`.
+ */
+export function mergeWithUnsentEntry({ previousEntry, ...edit }) {
+  if (previousEntry === null || (!previousEntry.isDeleted && edit.baseRecord === edit.record)) {
+    return { changes: edit.changes };
+  }
+  const entry = buildUpdateEntry({ ...edit, previousEntry: null });
+  return mergeEntry(entry, previousEntry.isDeleted ? { isDeleted: true } : edit.record);
 }

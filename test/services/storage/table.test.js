@@ -74,3 +74,27 @@ test('a corrupt page costs only its own rows', async () => {
 
   expect(table.getAll().map(({ id }) => id)).toEqual(['a', 'c']);
 });
+
+test('a missing page does not hide the pages after it', async () => {
+  const storage = createPhoneStorage();
+  const rows = ['a', 'b', 'c'].map((id) => ({ id, text: id.repeat(70) }));
+  await (await openSmallTable(storage)).putMany(rows);
+  storage.keyValueStore.values.delete('user/rows/1');
+
+  const table = await openSmallTable(storage);
+
+  expect(table.getAll().map(({ id }) => id)).toEqual(['a', 'c']);
+});
+
+test('a row that is removed after an interrupted move does not return', async () => {
+  const storage = createPhoneStorage();
+  const table = await openSmallTable(storage);
+  await table.putMany([{ id: 'a' }, { id: 'b' }]);
+  failAfterWrites(storage.keyValueStore, 1);
+  await expect(table.putMany([{ id: 'a', text: 'a'.repeat(90) }])).rejects.toThrow('killed');
+  failAfterWrites(storage.keyValueStore, Infinity);
+
+  await table.removeMany(['a']);
+
+  expect((await openSmallTable(storage)).getAll()).toEqual([{ id: 'b' }]);
+});
