@@ -1,7 +1,7 @@
 const HOUR_MS = 3_600_000;
 
-const SMALL_SIZE = { family: 'systemSmall', cellCount: 2, minWidth: '130dp' };
-const WIDE_SIZE = { family: 'systemMedium', cellCount: 4, minWidth: '260dp' };
+const SMALL_SIZE = { family: 'systemSmall', cellCount: 2, minWidth: '110dp' };
+const WIDE_SIZE = { family: 'systemMedium', cellCount: 4, minWidth: '250dp' };
 
 /** `name` links each entry to its layouts in src/widgets. */
 const WIDGETS = [
@@ -42,7 +42,7 @@ function createWidgetPlugins({ identifier, resolvePath }) {
   const androidWidgets = WIDGETS.map(({ size, ...widget }) => ({
     ...widget,
     minWidth: size.minWidth,
-    minHeight: '130dp',
+    minHeight: '110dp',
     targetCellWidth: size.cellCount,
     targetCellHeight: 2,
     resizeMode: 'horizontal|vertical',
