@@ -1,5 +1,6 @@
-const { createAppConfig } = require('../config/createAppConfig.cjs');
+const { createDevelopmentConfig } = require('../config/createAppConfig.cjs');
 
-const config = createAppConfig({ name: 'Afterword Dev', identifier: 'app.afterword.dev' });
+// Metro serves the dev entry from this directory. The native build starts from ../app.config.cjs.
+const config = createDevelopmentConfig();
 
 module.exports = { ...config, platforms: [...config.platforms, 'web'] };
