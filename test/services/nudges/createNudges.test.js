@@ -94,7 +94,16 @@ test('a recording suspends the nudges within its longest duration', async () => 
   await phone.services.recording.begin({ appointmentId: null });
   await waitForNextNudge('2027-05-11T00:00:00.000Z');
 
-  expect(sender.getScheduled()).toHaveLength(27);
+  expect(sender.getScheduled().filter(({ id }) => id.startsWith('nudge-'))).toHaveLength(27);
+});
+
+test("rescheduling keeps the recorder's warning of its time limit", async () => {
+  await nudges.savePreference(DETAILED);
+  await phone.services.recording.begin({ appointmentId: null });
+
+  await nudges.refresh();
+
+  expect(await sender.listScheduledIds()).toContain('recording-limit');
 });
 
 test('nudges return when the recording ends', async () => {

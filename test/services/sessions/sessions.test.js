@@ -1,5 +1,5 @@
 import { getSpeechLevels } from '../../../src/services/sessions/segments.js';
-import { groupSessionsByMonth } from '../../../src/services/sessions/sessionLists.js';
+import { groupSessionsByMonth, sortTopics } from '../../../src/services/sessions/sessionLists.js';
 import {
   emulatorAdmin,
   launchSignedInPhone,
@@ -148,4 +148,12 @@ test('speech levels follow how much is said in each part', () => {
   ];
 
   expect(getSpeechLevels({ segments, durationSec: 30, levelCount: 3 })).toEqual([1, 0, 0.5]);
+});
+
+test("topics keep the analyzer's order, before those that the user added", () => {
+  const entries = ['anger', 'guilt', 'work'].map((id) => ({ topic: { id, name: id } }));
+
+  const sortedEntries = sortTopics(entries, { themeIds: ['work', 'guilt'] });
+
+  expect(sortedEntries.map(({ topic }) => topic.id)).toEqual(['work', 'guilt', 'anger']);
 });

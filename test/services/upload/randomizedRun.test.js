@@ -1,22 +1,14 @@
 import fc from 'fast-check';
 import { readSampleAudio } from '../../../dev/sample/readSampleAudio.js';
-import { createUnreachableError } from '../../../src/utils/RequestError.js';
 import { admin } from '../../support/adminEmulators.js';
 import { launchSignedInPhone, stopPhones } from '../../support/phones.js';
 import { NOISE_AUDIO } from '../../support/recordingDevice.js';
+import { REQUEST_FAULTS } from '../../support/requestFaults.js';
 import { interceptCalls, runWithoutBackoff, waitForReady } from '../../support/sessions.js';
 
 const RUN_COUNT = 3;
 
 afterEach(stopPhones);
-
-/** What happens to a request. The requests after the last listed fault succeed. */
-const FAULTS = {
-  none: (sendCall) => sendCall(),
-  lostRequest: () => Promise.reject(createUnreachableError('request')),
-  lostResponse: (sendCall) => sendCall().then(FAULTS.lostRequest),
-  repeatedRequest: (sendCall) => sendCall().then(sendCall),
-};
 
 /** What happens after a stretch of recording. */
 const EVENTS = {
@@ -41,13 +33,18 @@ const scheduleArbitrary = fc.record({
     }),
     { minLength: 4, maxLength: 5 },
   ),
-  faults: fc.array(fc.constantFrom(...Object.keys(FAULTS)), { minLength: 10, maxLength: 10 }),
+  faults: fc.array(fc.constantFrom(...Object.keys(REQUEST_FAULTS)), {
+    minLength: 10,
+    maxLength: 10,
+  }),
   isKilledAfterStop: fc.boolean(),
 });
 
 async function runSchedule(phone, { steps, faults, isKilledAfterStop }) {
   const remainingFaults = [...faults];
-  interceptCalls(phone, ({ sendCall }) => FAULTS[remainingFaults.shift() ?? 'none'](sendCall));
+  interceptCalls(phone, ({ sendCall }) =>
+    REQUEST_FAULTS[remainingFaults.shift() ?? 'none'](sendCall),
+  );
   const sessionId = await phone.services.recording.begin({ appointmentId: null });
   for (const { durationSec, event } of steps) {
     phone.adapters.recorder.recordFor(durationSec);
