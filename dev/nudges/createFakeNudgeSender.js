@@ -5,6 +5,7 @@
 export function createFakeNudgeSender() {
   const scheduledById = new Map();
   const openListeners = new Set();
+  let unhandledUrl = null;
   const sender = {
     calls: [],
     delivered: [],
@@ -27,6 +28,8 @@ export function createFakeNudgeSender() {
     listScheduledIds: async () => [...scheduledById.keys()],
     dismissDelivered: async () => void (sender.delivered = []),
     subscribeToOpens(listener) {
+      if (unhandledUrl !== null) listener(unhandledUrl);
+      unhandledUrl = null;
       openListeners.add(listener);
       return () => openListeners.delete(listener);
     },
@@ -44,8 +47,11 @@ export function createFakeNudgeSender() {
       return nudge;
     },
 
-    /** Taps a delivered nudge. */
-    open: (nudge) => openListeners.forEach((listener) => listener(nudge.url)),
+    /** Taps a delivered nudge. With no listener yet, the tap is kept, as the system keeps it. */
+    open({ url }) {
+      if (openListeners.size === 0) unhandledUrl = url;
+      openListeners.forEach((listener) => listener(url));
+    },
   };
   return sender;
 }
