@@ -20,17 +20,18 @@ const SHORT_SESSION_SEC = 1_500;
 const SHORT_SESSION_NEARBY_SHARE = 0.04;
 const LONG_SESSION_NEARBY_SHARE = 0.12;
 /** The score that each successive moment needs, so a thin session gives fewer. */
-const MIN_SCORES = [2, 2, 2, 3, 3, 12, 12, 12];
+const MIN_SCORES = [3, 3, 3, 4, 4, 15, 15, 15];
 /** A passage with only weak cues needs strong support from its context. */
-const MIN_SCORE_WITHOUT_KIND = 6;
+const MIN_SCORE_WITHOUT_KIND = 8;
 const MAX_QUOTABLE_WORD_COUNT = 30;
 
 const DEFAULT_NOTE = 'Worth coming back to';
 const MARKER_NOTE = 'You marked this moment';
 
-function hasEvidence({ kind, cues, score, tokens }) {
+function hasEvidence({ kind, cues, hasChangeTalk, score, tokens }) {
   if (kind !== null) return true;
-  return sumCueWeights(cues) > 0 && tokens.includes('i') && score >= MIN_SCORE_WITHOUT_KIND;
+  const hasWeakCue = sumCueWeights(cues) > 0 || hasChangeTalk;
+  return hasWeakCue && tokens.includes('i') && score >= MIN_SCORE_WITHOUT_KIND;
 }
 
 function isCandidate(passage) {
@@ -84,16 +85,25 @@ function pickBestPassages(passages, markedPassages) {
   return picked;
 }
 
+/** "I" beside "you" is the conversation itself. A reframe may speak of "you" alone. */
+function isAddressedToListener({ kind, hasFirstPerson, hasSecondPerson }) {
+  return hasSecondPerson && (hasFirstPerson || kind !== 'reframe');
+}
+
 /** Returns whether `passage` can stand alone in a prompt. */
 function isQuotable(passage) {
   return (
     isCandidate(passage) &&
     passage.isComplete &&
     !passage.startsMidThought &&
+    // Without punctuation, a second clause may be the other person's reply.
+    passage.sentences.slice(0, -1).every((sentence) => sentence.text.endsWith('.')) &&
     passage.cues.some(
       ({ kind, weight }) => kind === passage.kind && weight === CUE_WEIGHTS.strong,
     ) &&
     passage.disfluencyCount === 0 &&
+    !isAddressedToListener(passage) &&
+    !passage.cues.some((cue) => cue.kind === 'smallTalk') &&
     passage.words.length <= MAX_QUOTABLE_WORD_COUNT
   );
 }
@@ -128,6 +138,9 @@ export function findKeyMoments({ sentences, markerOffsetsSec, themeIds }) {
     ...passage,
     score: scorePassage(passage, counters),
     kind: findMainKind(passage.cues),
+    hasChangeTalk: counters.countChangeTalk(passage.startIndex, passage.endIndex) > 0,
+    hasSecondPerson: counters.countSecondPerson(passage.startIndex, passage.endIndex) > 0,
+    hasFirstPerson: counters.countFirstPerson(passage.startIndex, passage.endIndex) > 0,
     disfluencyCount: counters.countDisfluencies(passage.startIndex, passage.endIndex),
     stems: getContentStems(passage.tokens),
   }));

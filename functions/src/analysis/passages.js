@@ -1,5 +1,5 @@
 import { createWordSet } from '../../domain/phraseMatcher.js';
-import { createSpan, DANGLING_WORDS } from './sentences.js';
+import { createSpan, isDangling } from './sentences.js';
 
 const MAX_SENTENCE_COUNT = 4;
 const MAX_WORD_COUNT = 45;
@@ -8,7 +8,7 @@ const MAX_GAP_SEC = 0.7;
 
 const LEADING_FILLERS = createWordSet(`um uh er mm hmm mhm oh yeah yes okay ok well so and but right
   like alright anyway`);
-const TRAILING_FILLERS = createWordSet('um uh er mm hmm mhm yeah so and but or because cause');
+const TRAILING_FILLERS = createWordSet('um uh er mm hmm mhm oh yeah so and but or because cause');
 const CONTINUATION_WORDS = createWordSet('because cause or which that then are is of to than no');
 const REPLY_WORDS = createWordSet('okay ok sure right yes alright good');
 const FILLER_PAIRS = new Set(['you know', 'i mean']);
@@ -43,7 +43,7 @@ function isComplete({ words, text }) {
   const last = words.at(-1);
   const quoteMarkCount = text.match(/["“”]/g)?.length ?? 0;
   if (/[-—]$/.test(last.text) || quoteMarkCount % 2 === 1) return false;
-  return /[.!?]["”]?$/.test(last.text) || !DANGLING_WORDS.has(last.token);
+  return /[.!?]["”]?$/.test(last.text) || !isDangling(words, words.length - 1);
 }
 
 function continuesPassage(previous, { words: [firstWord] }) {

@@ -40,12 +40,11 @@ function pickLeastRecentlyUsed(prompts, usedPromptIds) {
  * Returns three prompts as `[{ bankPromptId, themeId, text }]`: one on a quote where a moment is
  * fit to quote, and the rest on the leading themes in turn.
  */
-export function createPrompts({ themes, keyMoments, usedPromptIds }) {
+export function createPrompts({ themes, quotableMoments, usedPromptIds }) {
   const themeIds = themes
     .filter(({ score }) => score >= themes[0].score * MIN_SHARE_OF_BEST_SCORE)
     .map(({ themeId }) => themeId);
-  const quotePrompt = keyMoments
-    .filter((moment) => moment.isQuotable)
+  const quotePrompt = quotableMoments
     .flatMap((moment) => listQuotePrompts(moment, themeIds[0]))
     .find((prompt) => !usedPromptIds.includes(prompt.bankPromptId));
 

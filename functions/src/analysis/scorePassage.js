@@ -5,23 +5,26 @@ const IDEAL_MAX_WORD_COUNT = 28;
 const MAX_PRONOUN_BALANCE = 3;
 
 // How far from a passage, in words, each kind of context reaches.
-const SENTENCE_RADIUS = 25;
+const SENTENCE_RADIUS = 30;
 const TURN_RADIUS = 70;
 const TOPIC_RADIUS = 150;
 
 const FEATURE_WEIGHTS = {
-  cueStrength: 4,
+  cueStrength: 3.5,
+  nearbyCueStrength: 1.5,
+  nearbyChangeTalk: 1,
+  nearbySustainTalk: -1.5,
   smallTalkCount: -1.5,
-  sessionProgress: 1.5,
+  sessionProgress: 3,
   precedingOpenQuestions: 0.7,
   followingChangeWords: 0.8,
   surroundingChangeWords: 0.5,
   stakeWords: 0.7,
-  statusQuoWords: -0.7,
 
   passageFirstPerson: 0.3,
   segmentFirstPerson: 1.3,
   secondPersonCount: -0.8,
+  listenerPhrases: -2,
   isQuestion: -2,
 
   backchannelCount: -0.6,
@@ -30,6 +33,7 @@ const FEATURE_WEIGHTS = {
   excessWordCount: -0.1,
   joinCount: -0.5,
   segmentJoinCount: -1.5,
+  nextSegmentShare: -2,
   isIncomplete: -3,
   startsMidThought: -1,
 };
@@ -40,6 +44,10 @@ function measureContentFeatures({ startIndex, endIndex, cues }, counters) {
   const topicRange = [startIndex - TOPIC_RADIUS, endIndex + TOPIC_RADIUS];
   return {
     cueStrength: Math.sqrt(sumCueWeights(cues)),
+    // A thought takes several sentences, so its neighbours confirm or contradict a cue.
+    nearbyCueStrength: Math.sqrt(counters.sumCueWeights(...sentenceRange)),
+    nearbyChangeTalk: Math.sqrt(counters.countChangeTalk(...sentenceRange)),
+    nearbySustainTalk: Math.sqrt(counters.countSustainTalk(...sentenceRange)),
     smallTalkCount: cues.filter((cue) => cue.kind === 'smallTalk').length,
     sessionProgress: startIndex / counters.wordCount,
     // What matters tends to answer an open question, and is taken up in the words that follow.
@@ -49,7 +57,6 @@ function measureContentFeatures({ startIndex, endIndex, cues }, counters) {
     followingChangeWords: Math.sqrt(counters.countChangeWords(endIndex, endIndex + TURN_RADIUS)),
     surroundingChangeWords: Math.sqrt(counters.countChangeWords(...topicRange)),
     stakeWords: Math.sqrt(counters.countStakeWords(...sentenceRange)),
-    statusQuoWords: Math.sqrt(counters.countStatusQuoWords(...sentenceRange)),
   };
 }
 
@@ -72,6 +79,7 @@ function measureVoiceFeatures({ startIndex, endIndex, text, words, cues }, count
     passageFirstPerson: measurePronounBalance([startIndex, endIndex], counters),
     segmentFirstPerson: measurePronounBalance(words[0].segmentRange, counters),
     secondPersonCount: counters.countSecondPerson(startIndex, endIndex),
+    listenerPhrases: Math.sqrt(counters.countListenerPhrases(startIndex, endIndex)),
     isQuestion: Number(text.endsWith('?')),
   };
 }
@@ -90,6 +98,7 @@ function measureReadabilityFeatures(passage, counters) {
       (sentence, index) =>
         sentence.words[0].segmentIndex !== sentences[index].words.at(-1).segmentIndex,
     ).length,
+    nextSegmentShare: Math.max(0, endIndex - words[0].segmentRange[1]) / words.length,
     isIncomplete: Number(!passage.isComplete),
     startsMidThought: Number(passage.startsMidThought),
   };

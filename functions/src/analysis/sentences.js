@@ -24,6 +24,11 @@ export const DANGLING_WORDS = new Set([
     before after`),
 ]);
 
+/** After one of these, "that" is an object and can end a sentence: "I could do that". */
+const TRANSITIVE_WORDS = createWordSet(
+  'do did doing try like about for with of to on at from want',
+);
+
 const SUBJECT_WORDS = createWordSet('i im ive id ill youre youve its thats theres he she we they');
 const CONNECTIVE_WORDS = createWordSet('and but so then now maybe because');
 const TURN_OPENERS = createWordSet('okay yeah yes well alright mm hmm mhm');
@@ -65,12 +70,19 @@ function startsSentence(words, index) {
   return isCutOff || (word.pauseSec >= MIN_PAUSE_SEC && !NON_FINAL_WORDS.has(previous.token));
 }
 
+/** Returns whether a sentence that ends with `words[index]` is probably incomplete. */
+export function isDangling(words, index) {
+  const { token } = words[index];
+  if (token === 'that' && TRANSITIVE_WORDS.has(words[index - 1]?.token)) return false;
+  return DANGLING_WORDS.has(token);
+}
+
 /** Guesses a boundary in speech that has no punctuation from the words on either side. */
 function startsClause(words, index) {
   const [previous, word, next] = [-1, 0, 1].map((offset) => words[index + offset]?.token);
-  if (DANGLING_WORDS.has(previous) || CONNECTIVE_WORDS.has(previous)) return false;
+  if (isDangling(words, index - 1) || CONNECTIVE_WORDS.has(previous)) return false;
   if (CONNECTIVE_WORDS.has(word))
-    return SUBJECT_WORDS.has(next) || next === 'you' || word === 'but';
+    return SUBJECT_WORDS.has(next) || next === 'you' || next === 'it' || word === 'but';
   if (QUESTION_OPENERS.has(word)) return AUXILIARY_WORDS.has(next);
   if (AUXILIARY_WORDS.has(word)) return next === 'you';
   if (TURN_OPENERS.has(word)) return !['not', 'pretty', 'so', 'doing', 'saying'].includes(previous);

@@ -16,13 +16,13 @@ function collectPrompts(sessionCount, createSessionPrompts) {
 function collectThemePrompts(themeId, sessionCount) {
   const themes = [{ themeId, score: 1 }];
   return collectPrompts(sessionCount, (usedPromptIds) =>
-    createPrompts({ themes, keyMoments: [], usedPromptIds }),
+    createPrompts({ themes, quotableMoments: [], usedPromptIds }),
   );
 }
 
 test('a transcript with no speech gives an empty analysis', () => {
   expect(analyzeLines([' '])).toEqual({
-    keyMoments: [],
+    quotableMoments: [],
     themes: [],
     homework: [],
     prompts: [],
