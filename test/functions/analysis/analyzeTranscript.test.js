@@ -22,7 +22,7 @@ function collectThemePrompts(themeId, sessionCount) {
 
 test('a transcript with no speech gives an empty analysis', () => {
   expect(analyzeLines([' '])).toEqual({
-    quotableMoments: [],
+    keyMoments: [],
     themes: [],
     homework: [],
     prompts: [],
