@@ -2,6 +2,9 @@ import { Accelerometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { accelerometer } from '../../src/platform/accelerometer.js';
 
+// expo-sensors loads every sensor, and jest-expo has no mock of Android's light sensor.
+jest.mock('expo-sensors/src/ExpoLightSensor', () => ({}));
+
 const subscription = { remove: jest.fn() };
 
 beforeEach(() => {
