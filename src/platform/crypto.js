@@ -6,7 +6,10 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
-/** AES-256-GCM. Encrypted bytes are the 12-byte nonce, the ciphertext and the 16-byte tag. */
+const NONCE_LENGTH = 12;
+const TAG_LENGTH = 16;
+
+/** AES-256-GCM. Encrypted bytes are the nonce, the ciphertext and the tag. */
 export const crypto = {
   createId: () => randomUUID(),
 
@@ -24,7 +27,10 @@ export const crypto = {
         return sealedData.combined('bytes');
       },
       async decrypt(bytes) {
-        return aesDecryptAsync(AESSealedData.fromCombined(bytes), key, { output: 'bytes' });
+        const sealedData = AESSealedData.fromCombined(bytes);
+        const buffer = await aesDecryptAsync(sealedData, key, { output: 'bytes' });
+        // Android returns its whole output buffer, which older versions make one tag too long.
+        return buffer.subarray(0, bytes.length - NONCE_LENGTH - TAG_LENGTH);
       },
     };
   },

@@ -18,7 +18,7 @@ jest.mock('expo-secure-store', () => ({
 jest.mock('expo-crypto', () => ({
   AESEncryptionKey: { import: jest.fn(async () => 'key') },
   AESSealedData: { fromCombined: jest.fn(() => 'sealed') },
-  aesDecryptAsync: jest.fn(),
+  aesDecryptAsync: jest.fn(async () => new Uint8Array()),
 }));
 
 test('values are returned in the order of their keys, which Android does not keep', async () => {
@@ -51,6 +51,15 @@ test('decryption passes bytes, the only input that Android accepts', async () =>
 
   expect(ExpoCrypto.AESSealedData.fromCombined).toHaveBeenCalledWith(bytes);
   expect(ExpoCrypto.aesDecryptAsync).toHaveBeenCalledWith('sealed', 'key', { output: 'bytes' });
+});
+
+test('decryption removes the zeros that an older Android appends to the plaintext', async () => {
+  ExpoCrypto.aesDecryptAsync.mockResolvedValueOnce(new Uint8Array([7, 8, ...Array(16).fill(0)]));
+  const cipher = await crypto.createCipher('00');
+
+  const bytes = await cipher.decrypt(new Uint8Array(12 + 2 + 16));
+
+  expect([...bytes]).toEqual([7, 8]);
 });
 
 test("Firebase's session is written through the encrypted store", async () => {
