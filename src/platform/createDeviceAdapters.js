@@ -4,6 +4,7 @@ import { appState } from './appState.js';
 import { audioPlayer } from './audioPlayer.js';
 import { backButton } from './backButton.js';
 import { clock } from './clock.js';
+import { colorScheme } from './colorScheme.js';
 import { createBilling } from './createBilling.js';
 import { createNudgeSender } from './createNudgeSender.js';
 import { crypto } from './crypto.js';
@@ -34,6 +35,7 @@ export function createDeviceAdapters() {
     billing: createBilling(),
     biometrics,
     clock,
+    colorScheme,
     crypto,
     DateTimePicker,
     fileSystem,

@@ -2,8 +2,9 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import NetInfo from '@react-native-community/netinfo';
 import { render } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { BackHandler, Platform } from 'react-native';
+import { Appearance, BackHandler, Platform } from 'react-native';
 import { backButton } from '../../src/platform/backButton.js';
+import { colorScheme } from '../../src/platform/colorScheme.js';
 import { DateTimePicker } from '../../src/platform/DateTimePicker.js';
 import { hapticsEngine } from '../../src/platform/hapticsEngine.js';
 import { locale } from '../../src/platform/locale.js';
@@ -77,4 +78,15 @@ test.each([
   nativeProps.onValueChange({}, nativeProps.value);
 
   expect(onChange).toHaveBeenCalledWith(value);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the appearance %s sets the native color scheme to %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {});
+
+  colorScheme.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
