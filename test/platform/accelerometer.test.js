@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { accelerometer } from '../../src/platform/accelerometer.js';
 
 // expo-sensors loads every sensor, and jest-expo has no mock of Android's light sensor.
-jest.mock('expo-sensors/src/ExpoLightSensor', () => ({}));
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 
 const subscription = { remove: jest.fn() };
 
