@@ -1,8 +1,8 @@
 import { countCharacters, MAX_LABEL_LENGTH } from 'afterword-functions/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/useServices.js';
 import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
+import { useServices } from '../../hooks/useServices.js';
 import { TextField } from '../ui/index.js';
 import { EditSheet } from './EditSheet.js';
 
@@ -10,6 +10,7 @@ export function RenameSessionSheet({ session }) {
   const { t } = useTranslation();
   const { records } = useServices();
   const getTitle = useSessionTitles();
+  const [baseRecord] = useState(session);
   const [editedTitle, setEditedTitle] = useState(null);
   const title = editedTitle ?? getTitle(session);
   const isEmpty = title.trim() === '';
@@ -18,7 +19,7 @@ export function RenameSessionSheet({ session }) {
       title={t('sessions.rename.title')}
       isEdited={title !== getTitle(session)}
       isValid={!isEmpty && countCharacters(title) <= MAX_LABEL_LENGTH}
-      onSave={() => records.update('sessions', session.id, { title: title.trim() })}
+      onSave={() => records.update('sessions', session.id, { title: title.trim() }, { baseRecord })}
     >
       <TextField
         label={t('sessions.rename.label')}
