@@ -7,6 +7,7 @@ import { connectFirebase } from './src/platform/firebase/connectFirebase.js';
 import { createAuthPersistence } from './src/platform/firebase/createAuthPersistence.js';
 import { createIdentityProviders } from './src/platform/identityProviders.js';
 import { openServices } from './src/services/openServices.js';
+import { memoizeAsync } from './src/utils/memoizeAsync.js';
 
 const { firebaseOptions, functionsUrl, googleClientIds, supportEmail } = Constants.expoConfig.extra;
 const device = createDeviceAdapters();
@@ -18,9 +19,9 @@ const adapters = {
 };
 const routes = require.context('./app');
 
-function getServices() {
-  return openServices(adapters);
-}
+// The phone can mount the app again in a running process, as Android does after a change of text
+// size. A second set of services would take the running recording for a crashed one.
+const getServices = memoizeAsync(() => openServices(adapters));
 
 registerRootComponent(function App() {
   return <AppRoot adapters={adapters} getServices={getServices} routes={routes} />;

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { AppRoot } from '../src/components/shell/AppRoot.js';
 import { openServices } from '../src/services/openServices.js';
+import { memoizeAsync } from '../src/utils/memoizeAsync.js';
 import { exposeDevTools } from './app/devTools.js';
 import { DevMenu } from './menu/DevMenu.js';
 import { playSampleInPreview } from './sample/playSampleInPreview.js';
@@ -14,12 +15,12 @@ const { adapters, admin } =
     : require('./app/createPhoneSetup.js').createPhoneSetup();
 const routes = require.context('../app');
 
-async function getServices() {
+const getServices = memoizeAsync(async () => {
   const services = await openServices(adapters);
   if (Platform.OS === 'web') await playSampleInPreview(services);
   exposeDevTools({ services, admin });
   return services;
-}
+});
 
 registerRootComponent(function DevApp() {
   return (

@@ -34,6 +34,7 @@ export function createFakeDevice() {
     billing: createFakeBilling(),
     biometrics: createFakeBiometrics(),
     clock,
+    colorScheme: { setAppearance() {} },
     crypto: webCrypto,
     fileSystem,
     hapticsEngine: createFakeHapticsEngine(),

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { Button, Card, IconBadge, Text } from '../ui/index.js';
@@ -10,6 +11,7 @@ export function CrisisCard({ onDismiss }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const router = useRouter();
+  useVoiceOverAnnouncement(t('crisis.card.title'));
   return (
     <Card aria-live="polite" style={styles.card}>
       {!isLargeText && <IconBadge icon="heart" pastel="peach" />}

@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { NowProvider } from '../../hooks/useNow.js';
 import { ServicesProvider } from '../../hooks/useServices.js';
@@ -11,6 +12,9 @@ function ThemedStatusBar() {
 /** Provides the services, the user's theme and the current time. */
 export function AppProviders({ services, children }) {
   const { appearance, textScale } = useStore(services.preferences.store);
+  useEffect(() => {
+    services.colorScheme.setAppearance(appearance);
+  }, [services, appearance]);
   return (
     <ServicesProvider services={services}>
       <ThemeProvider appearance={appearance} textScale={textScale}>

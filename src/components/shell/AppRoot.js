@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +13,9 @@ import { FONT_FILES } from '../../theme/fontFiles.js';
 import { ThemeProvider } from '../../theme/ThemeProvider.js';
 import { AppProviders } from './AppProviders.js';
 import { ErrorScreen } from './ErrorScreen.js';
+
+// Otherwise the splash screen gives way to an empty view while the journal opens.
+SplashScreen.preventAutoHideAsync();
 
 function useOpenedServices(getServices, logger) {
   const [result, setResult] = useState({});

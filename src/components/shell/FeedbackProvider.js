@@ -32,7 +32,8 @@ export function FeedbackProvider({ children }) {
   const [dialog] = dialogs;
   return (
     <FeedbackContext value={feedback}>
-      <View aria-hidden={Boolean(dialog)} style={styles.screens}>
+      {/* A collapsable view is created only when it is hidden, which moves every native screen. */}
+      <View aria-hidden={Boolean(dialog)} collapsable={false} style={styles.screens}>
         {children}
       </View>
       {toast && <Toast key={toast.key} {...toast.props} onHide={hideToast} />}

@@ -2,6 +2,7 @@ import { countCharacters } from 'afterword-functions/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement.js';
 import { RADIUS, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { useTypography } from '../../theme/useTypography.js';
@@ -31,6 +32,7 @@ export function TextField({
   const excess = value.length > characterLimit ? countCharacters(value) - characterLimit : 0;
   const message = excess > 0 ? t('common.tooLong', { excess, limit: characterLimit }) : error;
   const restingColor = isFocused ? colors.primary : colors.border;
+  useVoiceOverAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -66,6 +68,7 @@ export function TextField({
       {message || hint ? (
         <Text
           role={message ? 'alert' : undefined}
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={message ? 'danger' : 'textSecondary'}
         >
