@@ -34,16 +34,17 @@ function sendTestNudge({ services: { nudgeSender } }) {
   });
 }
 
+function setPermission({ services: { nudgeSender, nudges } }, permission) {
+  if (!nudgeSender.fireNext) throw new Error('only the fake sender has a settable permission');
+  nudgeSender.permission = permission;
+  return nudges.refresh();
+}
+
 export const REFLECT_CONTROLS = [
   { label: 'Dictate a sentence', run: speakSentence },
   { label: 'End the recognizer', run: ({ services }) => services.speechRecognizer.emitEnd() },
   { label: 'Fire and open the next nudge', run: fireNextNudge },
   { label: 'Send a test nudge in 5 seconds', run: sendTestNudge },
-  {
-    label: 'Deny notifications',
-    run({ services }) {
-      services.nudgeSender.permission = 'denied';
-      return services.nudges.refresh();
-    },
-  },
+  { label: 'Deny notifications', run: (context) => setPermission(context, 'denied') },
+  { label: 'Allow notifications', run: (context) => setPermission(context, 'granted') },
 ];

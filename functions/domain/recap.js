@@ -1,4 +1,6 @@
 import { findPreviousOccurrence } from './appointments.js';
+import { canResurfaceHomework } from './resurfacing.js';
+import { sortNewestFirst } from './sorting.js';
 
 const RECAP_LEAD_MS = 86_400_000;
 const EARLIEST_INSTANT = new Date(0).toISOString();
@@ -34,11 +36,6 @@ export function getRecapPeriod({ appointments, occurrence, timeZone }) {
   };
 }
 
-/** Returns a copy of `records` ordered by the instant in `field`, newest first. */
-export function sortNewestFirst(records, field) {
-  return [...records].sort((first, second) => (first[field] < second[field] ? 1 : -1));
-}
-
 /**
  * Returns the sessions and session notes of `period` as `{ collection, record, at }`, newest
  * first. If it has none, the result is the last one that happened, however long ago.
@@ -61,13 +58,17 @@ function canSummarize({ collection, record }) {
 
 /**
  * Returns the part of `journal`, records by collection, that a recap may draw on.
- * `coveredSessions` omits sessions that are not ready or must not resurface.
+ * `coveredSessions` omits sessions that are not ready or must not resurface. All of `homework`
+ * counts toward progress, but only `quotableHomework` may be shown.
  */
 export function selectRecapRecords(journal, period) {
   const { startAt } = period;
   const coveredSessions = listCoveredSessions(journal, period).filter(canSummarize);
   const reflections = journal.reflections.filter(
     ({ kind, createdAt }) => kind === 'reflection' && createdAt >= startAt,
+  );
+  const homework = journal.homework.filter(
+    ({ status, doneAt }) => status === 'open' || (status === 'done' && doneAt >= startAt),
   );
   const coveredIds = new Set(coveredSessions.map(({ record }) => record.id));
   const sourceIds = new Set([...coveredIds, ...reflections.map(({ id }) => id)]);
@@ -77,9 +78,8 @@ export function selectRecapRecords(journal, period) {
     keyMoments: journal.keyMoments.filter(({ sessionId }) => coveredIds.has(sessionId)),
     topics: journal.topics,
     topicMentions: journal.topicMentions.filter(({ sourceId }) => sourceIds.has(sourceId)),
-    homework: journal.homework.filter(
-      ({ status, doneAt }) => status === 'open' || (status === 'done' && doneAt >= startAt),
-    ),
+    homework,
+    quotableHomework: homework.filter((item) => canResurfaceHomework(item, journal.sessions)),
     moodEntries: journal.moodEntries.filter(({ at }) => at >= startAt),
   };
 }

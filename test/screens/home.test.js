@@ -25,6 +25,16 @@ describe('Home', () => {
     expect(screen.queryByText('Record your first session')).toBeNull();
   });
 
+  test('homework from a session that must not resurface is listed without its words', async () => {
+    await openApp(null, {
+      sessions: [buildSession({ canResurface: false })],
+      homework: [buildHomework({ sessionId: 'session', startSec: 5 })],
+    });
+
+    expect(await screen.findByText('Private homework')).toBeOnTheScreen();
+    expect(screen.queryByText('Leave work by six')).toBeNull();
+  });
+
   test('homework with self-harm language is listed without its words', async () => {
     await openApp(null, { homework: [buildHomework({ text: SELF_HARM_TEXT })] });
 
@@ -73,6 +83,43 @@ describe('homework', () => {
     expect(
       await screen.findByRole('button', { name: 'Leave by five, Due Thursday' }),
     ).toBeOnTheScreen();
+  });
+
+  test('typed text is saved after another phone deletes the item', async () => {
+    const { services } = await openApp('/homework/edit?id=homework', {
+      homework: [buildHomework()],
+    });
+    await typeText('What do you want to try?', 'Leave by five');
+    const tombstone = { id: 'homework', isDeleted: true, revision: 2 };
+    await act(() => services.records.applyServerRecords('homework', [tombstone]));
+
+    await press('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Leave by five, Due Thursday' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('Cancel asks before it discards typed text', async () => {
+    await openApp('/homework/edit');
+    await typeText('What do you want to try?', 'Leave by five');
+
+    await press('Cancel');
+    await press('Keep writing');
+
+    expect(await screen.findByDisplayValue('Leave by five')).toBeOnTheScreen();
+  });
+
+  test('a double tap does not complete the item that moves up', async () => {
+    const nextItem = buildHomework({ id: 'next', text: 'Write the letter', dueDate: null });
+    const { services } = await openApp(null, { homework: [buildHomework(), nextItem] });
+    services.clock.getMonotonicMs = () => 0;
+    await press('Mark done: Leave work by six');
+    await screen.findByText('Nicely done');
+
+    await press('Mark done: Write the letter');
+
+    expect(await services.records.get('homework', 'next')).toMatchObject({ status: 'open' });
   });
 
   test('a deleted item comes back with Undo', async () => {
@@ -156,6 +203,24 @@ describe('appointments', () => {
 });
 
 describe('the recap', () => {
+  test('"Not recording today" opens a note that feeds the topics and the recap', async () => {
+    const phone = await openApp(null, { sessions: [], keyMoments: [], topicMentions: [] });
+    await act(async () => reopenAt(phone, '2027-05-13T17:30:00-04:00'));
+    await press('Record');
+
+    await press('Not recording today');
+    await typeText('Your reflection', 'We talked about my boss and the deadline at work.');
+    await press('Save');
+    await screen.findByRole('button', { name: 'Work' });
+    await navigate('/recap');
+
+    expect(await screen.findByText('Mostly about work.')).toBeOnTheScreen();
+    expect(screen.getByText('From your note on May 13')).toBeOnTheScreen();
+    expect(await phone.services.records.getAll('reflections')).toMatchObject([
+      { kind: 'sessionNote', appointmentId: 'weekly' },
+    ]);
+  });
+
   test('offline and not yet generated, it still lists what the user marked', async () => {
     const reflection = buildReflection({ bringUpAt: '2027-05-10T17:00:00.000Z' });
     const { services } = await openApp(null, { reflections: [reflection] });

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { i18n } from '../../src/locales/i18n.js';
-import { launchSignedInPhone, waitForState } from '../support/phones.js';
-import { press, renderApp, typeText } from '../support/renderApp.js';
+import { launchPhone, launchSignedInPhone, waitForState } from '../support/phones.js';
+import { navigate, press, renderApp, typeText } from '../support/renderApp.js';
 
 const NOTE_LABEL = 'Note (optional)';
 const GOOD_ENTRY = { face: 'good', note: 'Long walk', at: '2027-05-03T16:00:00.000Z' };
@@ -40,8 +41,10 @@ describe('check-in', () => {
     expect(phone.adapters.hapticsEngine.playedKinds).toEqual(['impact']);
   });
 
-  test('Undo takes a check-in back', async () => {
+  test('Undo takes a check-in back, also after a second tap on its face', async () => {
     await openApp();
+    await press('Good');
+    await findButton('Undo');
     await press('Good');
 
     await press('Undo');
@@ -49,15 +52,16 @@ describe('check-in', () => {
     await expectEntries([]);
   });
 
-  test('a note can follow a check-in', async () => {
+  test('a note can follow a check-in and leaves no draft', async () => {
     await openApp();
     await press('Good');
 
     await press('Add a note');
     await typeText(NOTE_LABEL, 'Sunshine');
-    await press('Save check-in');
+    await press('Save');
 
     await expectEntries([{ face: 'good', note: 'Sunshine' }]);
+    await waitFor(async () => expect(await phone.services.drafts.getAll()).toEqual([]));
   });
 
   test('Awful offers to write or get support', async () => {
@@ -79,7 +83,7 @@ describe('check-in', () => {
   test('a link with an unknown face and date selects nothing', async () => {
     await openApp('/check-in?face=angry&date=soon');
 
-    expect(await findButton('Save check-in')).toBeDisabled();
+    expect(await findButton('Save')).toBeDisabled();
   });
 
   test('a note about self-harm shows the crisis card and still saves', async () => {
@@ -87,23 +91,36 @@ describe('check-in', () => {
 
     await typeText(NOTE_LABEL, 'I want to kill myself');
     await screen.findByText(i18n.t('crisis.card.title'));
-    await press('Save check-in');
+    await press('Save');
 
     await expectEntries([{ note: 'I want to kill myself' }]);
   });
 
-  test('an unsaved note is restored after the app is killed in the background', async () => {
+  test('an unsaved note survives a crash and is offered on Reflect', async () => {
     await openApp('/check-in');
     await typeText(NOTE_LABEL, 'Half a thought');
-    await act(async () => phone.adapters.appState.setState('background'));
-    await waitForState(phone.services.userPreferences.store, (state) => state.moodNoteDrafts);
+    await waitForState(phone.services.drafts.store, (state) => state.drafts.length === 1);
     screen.unmount();
 
-    await phone.restart();
-    phone.adapters.appState.setState('active');
-    await renderApp(phone, '/check-in');
+    // The first launch is not stopped, since a crashed app runs no clean-up.
+    await renderApp(await launchPhone(phone.adapters), '/reflect');
+    await press(/Mood note/);
 
     expect(await screen.findByLabelText(NOTE_LABEL)).toHaveDisplayValue('Half a thought');
+  });
+
+  test('the draft of a note can be saved after its entry is gone', async () => {
+    await openApp(null, [GOOD_ENTRY]);
+    const [entry] = await phone.services.records.getAll('moodEntries');
+    await navigate(`/mood-entry/${entry.id}`);
+    await typeText(NOTE_LABEL, 'Long walk, then soup');
+    await act(async () => router.back());
+    await act(() => phone.services.records.remove('moodEntries', entry.id));
+
+    await navigate(`/mood-entry/${entry.id}`);
+    await press('Save');
+
+    await expectEntries([{ face: 'good', note: 'Long walk, then soup' }]);
   });
 
   test('Back asks before it discards a note', async () => {
@@ -157,7 +174,7 @@ describe('history', () => {
 
     await press('Wednesday, May 5, No check-in');
     await press('Okay', 'radio');
-    await press('Save check-in');
+    await press('Save');
 
     expect(await findButton('Wednesday, May 5, Okay')).toBeOnTheScreen();
   });
@@ -167,7 +184,7 @@ describe('history', () => {
 
     await press(/^Good\. May 3/);
     await press('Great', 'radio');
-    await press('Save check-in');
+    await press('Save');
 
     await expectEntries([{ ...GOOD_ENTRY, face: 'great' }]);
   });

@@ -1,4 +1,4 @@
-import { sortNewestFirst } from 'afterword-functions/domain/recap';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

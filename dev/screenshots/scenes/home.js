@@ -1,3 +1,8 @@
+const LONG_HOMEWORK =
+  'Each evening, write down one moment when you said yes and meant no, what you felt in your body, and what you would have liked to say. '.repeat(
+    3,
+  );
+
 /** Sets the phone's clock to `dayCount` days from now, at `hour` in the phone's zone. */
 function moveClock(page, { dayCount, hour }) {
   return page.evaluate(
@@ -52,7 +57,12 @@ export const scenes = {
     });
     await press('Read recap');
     await capture('recap-offline');
+    await page.route('**/generateRecap*', (route) => route.abort());
     await page.evaluate(() => afterword.services.network.setOnline(true));
+    await page.getByText('Can’t update your recap right now').waitFor();
+    await capture('recap-failed');
+    await page.unrouteAll();
+    await page.evaluate(() => afterword.services.recaps.refresh());
     await page.getByText(/^Mostly about/).waitFor();
     await capture('recap', { height: 1100 });
     await press(/^Back$/);
@@ -73,6 +83,13 @@ export const scenes = {
     await capture('homework-late');
     await press('Edit');
     await capture('homework-edit');
+    await capture('homework-edit-keyboard', { height: 320 });
+    await page.getByLabel('What do you want to try?').fill(LONG_HOMEWORK);
+    await press('Save');
+    await press(/^Each evening/);
+    await capture('homework-long');
+    await navigate('/homework/missing');
+    await capture('homework-missing');
   },
 
   async appointments({ page, capture, signIn, navigate, press }) {

@@ -35,6 +35,7 @@ export const scenes = {
     await navigate('/mood');
     await capture('history', { height: 1600 });
     await press('All time', 'tab');
+    await capture('history-all-time', { height: 1300 });
     await press(/^Low, \d+ check-ins/);
     await capture('history-filtered', { height: 1600 });
     await press(/(Good|Okay|Low|Great|Awful), Session day$/);
@@ -56,6 +57,16 @@ export const scenes = {
     await capture('history-equal');
     await setFaceCounts(page, [0, 1, 0, 500, 0]);
     await capture('history-500-to-1');
+    await page.evaluate(() => {
+      const { clock, appState } = afterword.services;
+      clock.advance(10 * 86_400_000);
+      appState.setState('inactive');
+      appState.setState('active');
+    });
+    await page.getByText('No check-ins yet this month').waitFor();
+    await capture('history-empty-month', { height: 1000 });
+    await navigate('/mood-entry/missing');
+    await capture('entry-missing');
   },
 
   async checkIn({ page, capture, signIn, navigate, press }) {
@@ -68,6 +79,10 @@ export const scenes = {
     await capture('check-in-link');
     await page.getByLabel('Note (optional)').fill('I keep thinking about killing myself.');
     await capture('check-in-crisis');
+    await page.getByLabel('Note (optional)').fill('Slept badly, and the meeting ran long.');
+    await capture('check-in-keyboard', { height: 320 });
+    await press('Cancel');
+    await capture('check-in-discard');
   },
 
   async sleep({ page, capture, signIn, navigate, press }) {
@@ -75,6 +90,16 @@ export const scenes = {
     await page.evaluate(() => afterword.services.sleep.setEnabled(true));
     await navigate('/explore');
     await capture('cards', { height: 1400 });
+    await page.evaluate(() => {
+      afterword.services.healthStore.intervals = [];
+      return afterword.services.sleep.refreshDays();
+    });
+    await capture('sleep-empty', { height: 1400 });
+    await page.evaluate(() => {
+      afterword.services.healthStore.readError = new Error('The scene fails this read on purpose');
+      return afterword.services.sleep.refreshDays();
+    });
+    await capture('sleep-failed', { height: 1400 });
     await navigate('/settings');
     await press('Sleep', 'switch');
     await page.evaluate(() => (afterword.services.healthStore.promptAnswer = 'denied'));

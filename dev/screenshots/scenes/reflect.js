@@ -53,6 +53,9 @@ export const scenes = {
     await fillEditor(page, 'This week was too much. Sometimes I think about ending my life.');
     await page.waitForTimeout(1_000);
     await capture('crisis-card');
+    await capture('crisis-card-keyboard', { height: 320 });
+    await press('Not now');
+    await capture('editor-keyboard', { height: 320 });
   },
 
   async longText({ page, capture, signIn, navigate, press }) {
@@ -67,6 +70,29 @@ export const scenes = {
     await press('Save');
     await page.getByRole('button', { name: 'Edit' }).waitFor();
     await capture('long-reflection');
+  },
+
+  async devControls({ page, capture, signIn, navigate, press }) {
+    async function runControl(label) {
+      await press('Dev menu');
+      await press(label);
+    }
+    await signIn({ hasHistory: true });
+    await navigate('/reflection/new');
+    await press('Dictate');
+    await runControl('Dictate a sentence');
+    await page.getByText(/answered my manager/).waitFor();
+    await runControl('End the recognizer');
+    await press('Stop dictating');
+    await press('Close');
+    await navigate('/settings/nudges');
+    await press('Nudges', 'switch');
+    await runControl('Send a test nudge in 5 seconds');
+    await runControl('Deny notifications');
+    await page.getByText('Nudges can’t reach you').waitFor();
+    await runControl('Allow notifications');
+    await runControl('Fire and open the next nudge');
+    await capture('nudge-opened');
   },
 
   async nudges({ page, capture, signIn, navigate, press }) {

@@ -39,16 +39,13 @@ export function buildRecap({ journal, period, occurrence, now, timeZone }) {
     .filter(({ quote }) => !mentionsSelfHarm(quote))
     .sort((first, second) => first.rank - second.rank);
   const highlights = coveredSessions.map((session) => findHighlight(session, moments));
-  const spareMoments = moments.filter(
-    ({ id, bringUpAt }) => bringUpAt === null && !highlights.some((source) => source.id === id),
-  );
   const hasNewData = hasNewRecords(selection, period);
   return {
     summary: writeSummary(coveredSessions.length, sessionTopics),
     highlights,
     hasNewData,
     bringUp: hasNewData
-      ? suggestBringUp({ selection, sessionTopics, spareMoments, occurrence, now, timeZone })
+      ? suggestBringUp({ selection, sessionTopics, moments, highlights, occurrence, now, timeZone })
       : [],
     sessionIds: coveredSessions
       .filter(({ collection }) => collection === 'sessions')

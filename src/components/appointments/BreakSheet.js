@@ -43,6 +43,7 @@ export function BreakSheet({ appointment }) {
     <EditSheet
       title={t(hasBreak ? 'appointments.break.title' : 'appointments.break.take')}
       isEdited={startDate !== appointment.breakStartDate || endDate !== appointment.breakEndDate}
+      hasUnsavedText={false}
       isValid={endDate === null || endDate >= startDate}
       onSave={() =>
         appointments.saveBreak(appointment.id, { breakStartDate: startDate, breakEndDate: endDate })

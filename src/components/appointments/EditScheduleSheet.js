@@ -23,6 +23,7 @@ export function EditScheduleSheet({ appointment, defaultLabel }) {
     <EditSheet
       title={t(appointment ? 'appointments.form.editTitle' : 'appointments.form.addTitle')}
       isEdited={isEdited || !appointment}
+      hasUnsavedText={isEdited}
       isValid={!isLabelEmpty && countCharacters(fields.therapistLabel) <= MAX_LABEL_LENGTH}
       onSave={saveSchedule}
     >

@@ -15,6 +15,7 @@ export function MoveOccurrenceSheet({ appointment, date }) {
     <EditSheet
       title={t('appointments.move.title', { date: formatLongDate(date) })}
       isEdited={fields.startDate !== date || fields.startTime !== appointment.startTime}
+      hasUnsavedText={false}
       isValid
       onSave={() => appointments.moveOccurrence({ appointmentId: appointment.id, date }, fields)}
     >

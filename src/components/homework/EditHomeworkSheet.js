@@ -9,7 +9,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { EditSheet } from '../sessions/EditSheet.js';
-import { DateTimeRow, ListRow, SwitchRow, TextField } from '../ui/index.js';
+import { DateTimeRow, ListRow, SheetTextArea, SwitchRow } from '../ui/index.js';
 
 const DEFAULT_DUE_DAY_COUNT = 7;
 
@@ -34,18 +34,18 @@ export function EditHomeworkSheet({ item, nextAppointmentDate }) {
     <EditSheet
       title={t(item ? 'homework.form.editTitle' : 'homework.form.addTitle')}
       isEdited={text !== baseItem.text || dueDate !== baseItem.dueDate}
+      hasUnsavedText={text.trim() !== baseItem.text}
       isValid={!isEmpty && countCharacters(text) <= MAX_SHORT_TEXT_LENGTH}
       onSave={() =>
         item ? homework.edit(baseItem, { text, dueDate }) : homework.create({ text, dueDate })
       }
     >
-      <TextField
+      <SheetTextArea
         label={t('homework.form.text')}
         placeholder={t('homework.form.placeholder')}
         value={text}
         error={item && isEmpty ? t('homework.form.textMissing') : undefined}
         characterLimit={MAX_SHORT_TEXT_LENGTH}
-        multiline
         autoFocus={!item}
         onChangeText={setText}
       />

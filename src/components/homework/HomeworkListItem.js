@@ -4,12 +4,12 @@ import { useHasAudio } from '../../hooks/homework/useHasAudio.js';
 import { SuggestedHomeworkCard } from '../sessions/SuggestedHomeworkCard.js';
 import { ListGroup, SectionHeader } from '../ui/index.js';
 import { HomeworkRow } from './HomeworkRow.js';
-import { getSourceLink } from './HomeworkSource.js';
+import { getPlaybackLink } from './HomeworkSource.js';
 
 function Suggestion({ item }) {
   const router = useRouter();
   const hasAudio = useHasAudio(item.sessionId);
-  const openSource = () => router.push(getSourceLink(item));
+  const openSource = () => router.push(getPlaybackLink(item));
   return <SuggestedHomeworkCard item={item} hasAudio={hasAudio} onOpenOffset={openSource} />;
 }
 

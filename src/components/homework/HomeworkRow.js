@@ -1,14 +1,20 @@
+import { canResurfaceHomework } from 'afterword-functions/domain/resurfacing';
 import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHomeworkStatus } from '../../hooks/homework/useHomeworkStatus.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/metrics.js';
 import { Icon, Text, Touchable } from '../ui/index.js';
 
-/** The circle completes an open item, and the rest opens its sheet. `title` replaces its text. */
-export function HomeworkRow({ item, title = item.text, onComplete }) {
+/** The circle completes an open item, and the rest opens its sheet. */
+export function HomeworkRow({ item, onComplete }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const sessions = useRecords('sessions');
+  const isQuotable = useMemo(() => canResurfaceHomework(item, sessions ?? []), [item, sessions]);
+  const title = isQuotable ? item.text : t('homework.privateText');
   const { isLate, label } = useHomeworkStatus(item);
   return (
     <View style={styles.row}>

@@ -1,4 +1,3 @@
-import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +19,7 @@ function HomeworkSummary({ homework, sessions, onComplete, onAdd }) {
   return (
     <ListGroup>
       {openItems.slice(0, MAX_ROW_COUNT).map((item) => (
-        <HomeworkRow
-          key={item.id}
-          item={item}
-          title={mentionsSelfHarm(item.text) ? t('homework.privateText') : item.text}
-          onComplete={onComplete}
-        />
+        <HomeworkRow key={item.id} item={item} onComplete={onComplete} />
       ))}
       {openItems.length === 0 && (
         <ListRow

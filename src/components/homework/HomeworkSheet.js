@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useHomeworkCompletion } from '../../hooks/homework/useHomeworkCompletion.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
-import { Button, Sheet, Text } from '../ui/index.js';
+import { NotFoundSheet } from '../shell/NotFoundSheet.js';
+import { Sheet } from '../ui/index.js';
 import { Confetti } from './Confetti.js';
 import { HomeworkCelebration } from './HomeworkCelebration.js';
 import { HomeworkDetails } from './HomeworkDetails.js';
 
 export function MissingHomeworkSheet() {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   return (
-    <Sheet onClose={goBack}>
-      <Text role="heading" variant="heading">
-        {t('homework.missing')}
-      </Text>
-      <Button label={t('common.done')} variant="secondary" onPress={goBack} />
-    </Sheet>
+    <NotFoundSheet
+      icon="leaf"
+      pastel="mint"
+      title={t('homework.missing.title')}
+      message={t('homework.missing.message')}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import { formatOffset } from '../../utils/formatting.js';
 import { Icon, ListRow } from '../ui/index.js';
 
 /** Returns the route that plays a session, or shows its transcript, from `startSec`. */
-export function getSourceLink({ sessionId, startSec }) {
+export function getPlaybackLink({ sessionId, startSec }) {
   return `/session/${sessionId}?atSec=${startSec}&view=transcript&play=1`;
 }
 
@@ -35,7 +35,7 @@ export function HomeworkSource({ item }) {
           offset: formatOffset(item.startSec),
         })}
         trailing={null}
-        onPress={() => router.replace(getSourceLink(item))}
+        onPress={() => router.replace(getPlaybackLink(item))}
       />
     </View>
   );

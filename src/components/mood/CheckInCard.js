@@ -18,7 +18,8 @@ export function CheckInCard() {
   const { mood } = useServices();
   const router = useRouter();
   const { entry, replacedEntry } = useRecentCheckIn();
-  const [checkIn] = useAction((face) => mood.checkIn({ face }));
+  // A repeated tap would replace the entry with its own copy, and Undo would then keep it.
+  const [checkIn] = useAction((face) => face !== entry?.face && mood.checkIn({ face }));
   return (
     <>
       <Card style={styles.card}>

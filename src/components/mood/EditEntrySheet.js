@@ -1,51 +1,57 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntryDeletion } from '../../hooks/mood/useEntryDeletion.js';
-import { useGoBack } from '../../hooks/useGoBack.js';
+import { useNoteDraft } from '../../hooks/mood/useNoteDraft.js';
+import { useOpenedRecord } from '../../hooks/useOpenedRecord.js';
 import { useServices } from '../../hooks/useServices.js';
-import { Button, EmptyState, Sheet } from '../ui/index.js';
+import { getNoteDraftId } from '../../services/mood/noteDraftIds.js';
+import { NotFoundSheet } from '../shell/NotFoundSheet.js';
+import { ListRow } from '../ui/index.js';
 import { MoodFormSheet } from './MoodFormSheet.js';
 
-/**
- * Edits `entry` as it was on opening, so that a sync cannot take the form away. `entry` is null
- * when it does not exist. `isNoteOnly` leaves out the day, the time and Delete.
- */
-export function EditEntrySheet({ entry, isNoteOnly }) {
+function DeleteRow({ entry }) {
+  const { t } = useTranslation();
+  const deleteEntry = useEntryDeletion(entry);
+  return (
+    <ListRow
+      icon="trash-outline"
+      title={t('mood.form.delete')}
+      isDestructive
+      trailing={null}
+      onPress={deleteEntry}
+    />
+  );
+}
+
+/** Edits the entry `entryId`. `isNoteOnly` leaves out the day, the time and Delete. */
+export function EditEntrySheet({ entryId, isNoteOnly }) {
   const { t } = useTranslation();
   const { mood } = useServices();
-  const goBack = useGoBack();
-  const [openedEntry] = useState(entry);
-  const deleteEntry = useEntryDeletion(openedEntry);
+  const draftId = getNoteDraftId({ entryId });
+  const draft = useNoteDraft(draftId);
+  const storedEntry = useOpenedRecord('moodEntries', entryId);
+  if (draft === undefined || storedEntry === undefined) return null;
 
-  if (openedEntry === null) {
+  // A draft outlives its entry, which a later check-in or another phone may have removed.
+  const entry = draft?.baseRecord ?? storedEntry;
+  if (entry === null) {
     return (
-      <Sheet onClose={goBack}>
-        <EmptyState
-          icon="happy"
-          title={t('mood.form.missing.title')}
-          message={t('mood.form.missing.message')}
-          action={{ label: t('common.close'), onPress: goBack }}
-        />
-      </Sheet>
+      <NotFoundSheet
+        icon="happy"
+        title={t('mood.form.missing.title')}
+        message={t('mood.form.missing.message')}
+      />
     );
   }
   return (
     <MoodFormSheet
       title={t(isNoteOnly ? 'mood.form.noteTitle' : 'mood.form.editTitle')}
-      initialEntry={openedEntry}
-      draftId={openedEntry.id}
+      initialEntry={entry}
+      draft={{ id: draftId, text: draft?.text, baseRecord: entry, missedDate: null }}
       hasTimeFields={!isNoteOnly}
       isNoteFocused={isNoteOnly}
-      onSave={({ changes }) => mood.updateEntry(openedEntry, changes)}
+      onSave={({ changes }) => mood.updateEntry(entry, changes)}
     >
-      {!isNoteOnly && (
-        <Button
-          variant="text"
-          icon="trash-outline"
-          label={t('mood.form.delete')}
-          onPress={deleteEntry}
-        />
-      )}
+      {!isNoteOnly && <DeleteRow entry={entry} />}
     </MoodFormSheet>
   );
 }

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -19,7 +18,7 @@ export function EntryTimeFields({ form, entryId }) {
     [entries, at, entryId],
   );
   return (
-    <View>
+    <>
       <DateTimeRow
         mode="date"
         title={t('mood.form.date')}
@@ -47,6 +46,6 @@ export function EntryTimeFields({ form, entryId }) {
           })}
         />
       )}
-    </View>
+    </>
   );
 }

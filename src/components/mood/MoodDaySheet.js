@@ -1,3 +1,4 @@
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { sortNewestFirst } from '../../services/mood/moodHistory.js';
+import { createExcerpt } from '../../utils/excerpt.js';
 import { Button, IconBadge, ListRow, MoodFace, Sheet, Text } from '../ui/index.js';
 
 const LEADING_SIZE = 44;
@@ -19,19 +20,21 @@ export function MoodDaySheet({ localDate }) {
   const goBack = useGoBack();
   const getTitle = useSessionTitles();
   const sessions = useSessionsByDate(localDate.slice(0, 7)).get(localDate) ?? [];
-  const entries = (useRecords('moodEntries') ?? []).filter((e) => e.localDate === localDate);
+  const entries = (useRecords('moodEntries') ?? []).filter(
+    (entry) => entry.localDate === localDate,
+  );
   return (
     <Sheet onClose={goBack}>
       <Text role="heading" variant="heading">
         {formatLongDate(localDate)}
       </Text>
       <View>
-        {sortNewestFirst(entries).map((entry) => (
+        {sortNewestFirst(entries, 'at').map((entry) => (
           <ListRow
             key={entry.id}
             leading={<MoodFace face={entry.face} size={LEADING_SIZE} />}
             title={t(`common.faces.${entry.face}`)}
-            subtitle={entry.note}
+            subtitle={entry.note && createExcerpt(entry.note)}
             value={formatTime(entry.at)}
             onPress={() => router.replace(`/mood-entry/${entry.id}`)}
           />

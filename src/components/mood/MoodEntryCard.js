@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { SPACING } from '../../theme/metrics.js';
+import { createExcerpt } from '../../utils/excerpt.js';
 import { Card, Icon, MoodFace, Text } from '../ui/index.js';
 
 /** One entry of the history list. It opens the entry for editing. */
@@ -11,13 +12,14 @@ export function MoodEntryCard({ entry }) {
   const { formatRelativeDate, formatTime } = useDateFormat();
   const router = useRouter();
   const faceName = t(`common.faces.${entry.face}`);
+  const excerpt = createExcerpt(entry.note ?? '');
   const dateAndTime = t('mood.history.entryTime', {
     date: formatRelativeDate(entry.localDate),
     time: formatTime(entry.at),
   });
   return (
     <Card
-      aria-label={[faceName, dateAndTime, entry.note].filter(Boolean).join('. ')}
+      aria-label={[faceName, dateAndTime, excerpt].filter(Boolean).join('. ')}
       onPress={() => router.push(`/mood-entry/${entry.id}`)}
       style={styles.card}
     >
@@ -31,7 +33,7 @@ export function MoodEntryCard({ entry }) {
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
-      {entry.note && <Text numberOfLines={4}>{entry.note}</Text>}
+      {excerpt !== '' && <Text numberOfLines={4}>{excerpt}</Text>}
     </Card>
   );
 }

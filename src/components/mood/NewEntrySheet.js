@@ -1,10 +1,12 @@
 import { getInstant } from 'afterword-functions/domain/localDates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNoteDraft } from '../../hooks/mood/useNoteDraft.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useTimeZone } from '../../hooks/useProfile.js';
 import { useServices } from '../../hooks/useServices.js';
+import { getNoteDraftId } from '../../services/mood/noteDraftIds.js';
 import { MoodFormSheet } from './MoodFormSheet.js';
 
 const MISSED_DAY_TIME = '12:00';
@@ -24,6 +26,11 @@ export function NewEntrySheet({ face, localDate }) {
     return { face, note: null, at: at.toISOString(), localDate: isMissedDay ? localDate : today };
   });
 
+  const missedDate = isMissedDay ? localDate : null;
+  const draftId = getNoteDraftId({ missedDate });
+  const draft = useNoteDraft(draftId);
+  if (draft === undefined) return null;
+
   async function saveEntry({ fields }) {
     await (isMissedDay ? mood.addEntry(fields) : mood.checkIn(fields));
     showToast({ message: t('mood.form.saved') });
@@ -33,7 +40,7 @@ export function NewEntrySheet({ face, localDate }) {
     <MoodFormSheet
       title={t(isMissedDay ? 'mood.form.pastQuestion' : 'mood.checkIn.question')}
       initialEntry={initialEntry}
-      draftId={isMissedDay ? localDate : 'now'}
+      draft={{ id: draftId, text: draft?.text, baseRecord: null, missedDate }}
       hasTimeFields={isMissedDay}
       onSave={saveEntry}
     />

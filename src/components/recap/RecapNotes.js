@@ -10,6 +10,7 @@ import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createEmptyRecap } from '../../services/recaps/createRecapNotes.js';
 import { RADIUS } from '../../theme/metrics.js';
+import { createExcerpt } from '../../utils/excerpt.js';
 import { Banner, SectionHeader, SkeletonCard, TextField } from '../ui/index.js';
 
 /** The app cannot tell whether last time's notes were used, so it offers them again. */
@@ -26,7 +27,7 @@ function PreviousNotes({ previousOccurrence, occurrence }) {
       tone="info"
       icon="time-outline"
       title={t('recap.notes.previous')}
-      message={userNotes}
+      message={createExcerpt(userNotes)}
       action={{ label: t('recap.notes.keep'), onPress: keepNotes }}
     />
   );

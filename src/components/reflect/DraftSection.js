@@ -1,30 +1,37 @@
-import { sortNewestFirst } from 'afterword-functions/domain/recap';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDrafts } from '../../hooks/reflect/useDrafts.js';
 import { usePrompt } from '../../hooks/reflect/usePrompts.js';
-import { getPreview } from '../../services/reflections/excerpts.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
+import { createExcerpt } from '../../utils/excerpt.js';
 import { Card, Icon, IconBadge, SectionHeader, Text } from '../ui/index.js';
 import { getEditorLink } from './editorLinks.js';
+
+function getDraftLink(draft) {
+  if (draft.kind !== 'moodNote') return getEditorLink(draft);
+  if (draft.baseRecord) return `/mood-entry/${draft.baseRecord.id}`;
+  return draft.missedDate ? `/check-in?date=${draft.missedDate}` : '/check-in';
+}
 
 function DraftCard({ draft }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { isLargeText } = useTheme();
   const prompt = usePrompt(draft.promptId);
-  const fallbackTitle = t(`reflect.drafts.${draft.baseRecord ? 'edit' : draft.kind}`);
+  const isReflectionEdit = draft.baseRecord !== null && draft.kind !== 'moodNote';
+  const fallbackTitle = t(`reflect.drafts.${isReflectionEdit ? 'edit' : draft.kind}`);
   return (
-    <Card onPress={() => router.push(getEditorLink(draft))} style={styles.card}>
+    <Card onPress={() => router.push(getDraftLink(draft))} style={styles.card}>
       {!isLargeText && <IconBadge icon="pencil" pastel="yellow" />}
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {prompt?.text ?? fallbackTitle}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
-          {getPreview(draft.text)}
+          {createExcerpt(draft.text)}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
@@ -16,19 +17,20 @@ const COMPACT_BUTTON_SIZE = 48;
 const LEVEL_BAR_COUNT = 21;
 const LEVEL_HEIGHT = 32;
 
-/** Crisis help, dictation and Discard. With `isCompact` it is one row above the keyboard. */
+/** Crisis help, dictation and Discard. With `isCompact` it is one low row. */
 export function EditorToolbar({ editor, isListening, isCompact, onDictate }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { isLargeText } = useTheme();
   const { dictation, recording } = useServices();
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const homeBarPadding = useBottomPadding(false);
   const status = useStore(dictation.store, (state) => state.status);
   const isRecordingOpen = useStore(recording.store, (state) => state.status !== 'idle');
   const showsCaption = !isCompact && (!isLargeText || isRecordingOpen);
 
   return (
-    <View style={[styles.toolbar, { paddingBottom: isCompact ? SPACING.sm : homeBarPadding }]}>
+    <View style={[styles.toolbar, { paddingBottom: isKeyboardOpen ? SPACING.sm : homeBarPadding }]}>
       {isListening && (
         <LevelBars
           getLevel={dictation.getLevel}
@@ -50,7 +52,7 @@ export function EditorToolbar({ editor, isListening, isCompact, onDictate }) {
           isDisabled={isRecordingOpen}
           onPress={isListening ? dictation.finish : onDictate}
         />
-        {isCompact ? (
+        {isKeyboardOpen ? (
           <IconButton
             icon="chevron-down"
             label={t('reflect.editor.hideKeyboard')}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDictation } from '../../hooks/reflect/useDictation.js';
+import { useIsHeightCompact } from '../../hooks/useIsHeightCompact.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
 import { Card, ScreenFrame } from '../ui/index.js';
@@ -15,7 +15,7 @@ import { LiveText } from './LiveText.js';
 /** Typing and dictation take turns on one text. Dictated words go in at the caret. */
 export function EditorView({ editor }) {
   const { dictation, haptics } = useServices();
-  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
+  const isCompact = useIsHeightCompact();
   const isListening = useDictation(editor);
   // A question is read before it is answered, so the keyboard does not cover it at first.
   const hasQuestion = editor.promptId !== null || editor.kind === 'sessionNote';
@@ -35,7 +35,7 @@ export function EditorView({ editor }) {
   return (
     <ScreenFrame header={<EditorHeader editor={editor} />}>
       <View style={styles.body}>
-        <EditorQuestion kind={editor.kind} promptId={editor.promptId} isCompact={isKeyboardOpen} />
+        <EditorQuestion kind={editor.kind} promptId={editor.promptId} isCompact={isCompact} />
         <Card style={styles.card}>
           {isListening ? (
             <LiveText editor={editor} onPress={switchToTyping} />
@@ -47,7 +47,7 @@ export function EditorView({ editor }) {
         <EditorToolbar
           editor={editor}
           isListening={isListening}
-          isCompact={isKeyboardOpen}
+          isCompact={isCompact}
           onDictate={switchToDictation}
         />
       </View>

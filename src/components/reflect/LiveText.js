@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices.js';
-import { getTextBefore } from '../../services/reflections/excerpts.js';
+import { getTextBefore } from '../../services/reflections/textBlocks.js';
 import { SPACING } from '../../theme/metrics.js';
 import { Text } from '../ui/index.js';
 import { WRITING_TYPOGRAPHY } from './writingTypography.js';

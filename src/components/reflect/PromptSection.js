@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenPrompts } from '../../hooks/reflect/usePrompts.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Banner, SectionHeader, SkeletonCard } from '../ui/index.js';
@@ -15,12 +16,13 @@ export function PromptSection() {
   const { showToast } = useFeedback();
   const openPrompts = useOpenPrompts();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [restore] = useAction((promptId) => prompts.setDismissed(promptId, false));
-  const [dismiss] = useAction(async (promptId) => {
+  const [restorePrompt] = useAction((promptId) => prompts.setDismissed(promptId, false));
+  const [dismissPrompt] = useAction(async (promptId) => {
     await prompts.setDismissed(promptId, true);
-    const action = { label: t('common.undo'), onPress: () => restore(promptId) };
+    const action = { label: t('common.undo'), onPress: () => restorePrompt(promptId) };
     showToast({ message: t('reflect.prompt.dismissed'), action });
   });
+  const handleDismiss = useDoubleTapGuard(dismissPrompt);
 
   if (openPrompts === undefined) return <SkeletonCard />;
   if (openPrompts.length === 0) {
@@ -38,7 +40,7 @@ export function PromptSection() {
         action={openPrompts.length > COLLAPSED_COUNT ? toggleAction : undefined}
       />
       {(isExpanded ? openPrompts : openPrompts.slice(0, COLLAPSED_COUNT)).map((prompt) => (
-        <PromptCard key={prompt.id} prompt={prompt} onDismiss={dismiss} />
+        <PromptCard key={prompt.id} prompt={prompt} onDismiss={handleDismiss} />
       ))}
     </>
   );

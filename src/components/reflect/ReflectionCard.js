@@ -5,8 +5,8 @@ import { useIsInNextRecap } from '../../hooks/reflect/useIsInNextRecap.js';
 import { usePrompt } from '../../hooks/reflect/usePrompts.js';
 import { useReflectionTopics } from '../../hooks/reflect/useReflectionTopics.js';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
-import { getPreview } from '../../services/reflections/excerpts.js';
 import { SPACING } from '../../theme/metrics.js';
+import { createExcerpt } from '../../utils/excerpt.js';
 import { Card, Chip, Text } from '../ui/index.js';
 
 /** The start of a reflection, in a list. It opens the reflection. */
@@ -32,7 +32,7 @@ export function ReflectionCard({ reflection }) {
           {title}
         </Text>
       )}
-      <Text numberOfLines={3}>{getPreview(reflection.body)}</Text>
+      <Text numberOfLines={3}>{createExcerpt(reflection.body)}</Text>
       {(topics.length > 0 || isInNextRecap) && (
         <View style={styles.chips}>
           {topics.map((topic) => (

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { splitIntoBlocks } from '../../services/reflections/excerpts.js';
+import { splitIntoBlocks } from '../../services/reflections/textBlocks.js';
 import { RADIUS, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { IconButton, ListScreen, ScreenHeader, Text } from '../ui/index.js';

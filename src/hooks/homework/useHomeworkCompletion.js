@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../useAction.js';
+import { useDoubleTapGuard } from '../useDoubleTapGuard.js';
 import { useFeedback } from '../useFeedback.js';
 import { useServices } from '../useServices.js';
 
@@ -19,10 +20,11 @@ export function useHomeworkCompletion() {
   }
 
   const [completeItem] = useAction(saveCompletion);
-  const [completeItemWithToast] = useAction(async (item) => {
+  const [completeAndOfferUndo] = useAction(async (item) => {
     await saveCompletion(item);
     const action = { label: t('common.undo'), onPress: () => reopenItem(item) };
     showToast({ message: t('homework.celebration'), action });
   });
+  const completeItemWithToast = useDoubleTapGuard(completeAndOfferUndo);
   return { completionCount, completeItem, completeItemWithToast, reopenItem };
 }

@@ -1,6 +1,6 @@
 import { countCharacters, MAX_NOTES_LENGTH } from 'afterword-functions/domain/limits';
 import { getInstant, getLocalTime } from 'afterword-functions/domain/localDates';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useNow } from '../useNow.js';
 import { useTimeZone } from '../useProfile.js';
 import { useServices } from '../useServices.js';
@@ -8,10 +8,11 @@ import { useServices } from '../useServices.js';
 /**
  * The state of a mood form that starts from `initialEntry` (`{ face, note, at, localDate }`).
  * `fields` is the edited entry, and `changes` holds only the fields that differ.
- * An unsaved note is stored under `draftId` when the app leaves the foreground.
+ * `draft` is `{ id, text, baseRecord, missedDate }`. Its `text`, if any, is the restored note, and
+ * the note is stored in it as the user types.
  */
-export function useMoodForm(initialEntry, draftId) {
-  const { clock, appState, mood, logger } = useServices();
+export function useMoodForm(initialEntry, draft) {
+  const { clock, drafts, logger } = useServices();
   const timeZone = useTimeZone();
   const now = Math.max(useNow(), clock.now());
   const [initialValues] = useState({
@@ -22,7 +23,7 @@ export function useMoodForm(initialEntry, draftId) {
   });
   const [values, setValues] = useState({
     ...initialValues,
-    note: mood.noteDrafts.get(draftId) ?? initialValues.note,
+    note: draft.text ?? initialValues.note,
   });
   const { face, note, localDate, localTime } = values;
 
@@ -38,24 +39,30 @@ export function useMoodForm(initialEntry, draftId) {
   const hasUnsavedNote = 'note' in changes;
   const isNoteTooLong = hasUnsavedNote && countCharacters(note) > MAX_NOTES_LENGTH;
 
-  useEffect(() => {
-    if (!hasUnsavedNote) {
-      mood.noteDrafts.remove(draftId).catch(logger.error);
-      return;
-    }
-    return appState.subscribe((state) => {
-      if (state !== 'active') mood.noteDrafts.put(draftId, note).catch(logger.error);
-    });
-  }, [appState, mood, logger, draftId, hasUnsavedNote, note]);
+  function setValue(field, value) {
+    setValues((current) => ({ ...current, [field]: value }));
+  }
+
+  function removeDraft() {
+    return drafts.remove(draft.id).catch(logger.error);
+  }
+
+  function setNote(text) {
+    setValue('note', text);
+    const isUnsaved = text.trim() !== '' && text.trim() !== initialValues.note;
+    if (isUnsaved) drafts.put({ ...draft, kind: 'moodNote', text });
+    else removeDraft();
+  }
 
   return {
     values,
-    setValue: (field, value) => setValues((current) => ({ ...current, [field]: value })),
+    setValue,
+    setNote,
     fields,
     changes,
     isInFuture,
     hasUnsavedNote,
-    removeDraft: () => mood.noteDrafts.remove(draftId).catch(logger.error),
+    removeDraft,
     canSave: face !== null && !isInFuture && !isNoteTooLong,
   };
 }

@@ -1,10 +1,7 @@
 import { countFaces } from 'afterword-functions/domain/moodTrend';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useMemo, useState } from 'react';
-import {
-  getDefaultPeriod,
-  selectPeriodEntries,
-  sortNewestFirst,
-} from '../../services/mood/moodHistory.js';
+import { getDefaultPeriod, selectPeriodEntries } from '../../services/mood/moodHistory.js';
 import { useToday } from '../useNow.js';
 
 /** The list shows the calendar's month, or while a face is selected, that face over the period. */
@@ -23,12 +20,19 @@ export function useMoodHistory(entries) {
   const selectedFace = hasPressedFace ? pressedFace : null;
 
   const monthEntries = useMemo(
-    () => sortNewestFirst(entries.filter((entry) => entry.localDate.startsWith(month))),
+    () =>
+      sortNewestFirst(
+        entries.filter((entry) => entry.localDate.startsWith(month)),
+        'at',
+      ),
     [entries, month],
   );
   const listEntries = useMemo(() => {
     if (selectedFace === null) return monthEntries;
-    return sortNewestFirst(periodEntries.filter((entry) => entry.face === selectedFace));
+    return sortNewestFirst(
+      periodEntries.filter((entry) => entry.face === selectedFace),
+      'at',
+    );
   }, [monthEntries, periodEntries, selectedFace]);
 
   return {

@@ -1,3 +1,4 @@
+import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findGeneralPrompt } from '../../services/prompts/generalPrompts.js';
@@ -19,11 +20,12 @@ export function useOpenPrompts() {
   }, [prompts, sessions, reflections, dismissedIds]);
 }
 
-/** Returns the prompt, or null when it is loading, deleted, or its session may not resurface. */
+/** Returns the prompt, or null when it is loading, deleted, or may not resurface. */
 export function usePrompt(promptId) {
   const prompt = useRecord('prompts', promptId);
   const session = useRecord('sessions', prompt?.sourceSessionId);
-  if (prompt) return session?.canResurface ? prompt : null;
+  const isQuotable = useMemo(() => Boolean(prompt) && !mentionsSelfHarm(prompt.text), [prompt]);
+  if (prompt) return isQuotable && session?.canResurface ? prompt : null;
   return promptId ? findGeneralPrompt(promptId) : null;
 }
 

@@ -39,7 +39,10 @@ export const homework = {
   letGo: 'Let it go',
   letGoDone: 'Let go. That’s okay.',
   accept: 'Add to my homework',
-  missing: 'This homework has been deleted.',
+  missing: {
+    title: 'This homework isn’t here',
+    message: 'It was deleted, on this phone or another.',
+  },
   form: {
     addTitle: 'New homework',
     editTitle: 'Edit homework',

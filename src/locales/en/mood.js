@@ -32,7 +32,7 @@ export const mood = {
     notePlaceholder: 'What’s behind it?',
     date: 'Day',
     time: 'Time',
-    save: 'Save check-in',
+    faceMissing: 'Choose a face to save.',
     saved: 'Check-in saved',
     futureTime: 'That time hasn’t come yet. Choose an earlier one.',
     replaces: 'This replaces your {{time}} check-in, which is under 30 minutes away.',
@@ -40,12 +40,6 @@ export const mood = {
     delete: 'Delete check-in',
     deleted: 'Check-in deleted',
     confirmDelete: { title: 'Delete this check-in?', message: 'Its note can’t be brought back.' },
-    discard: {
-      title: 'Discard this note?',
-      message: 'What you wrote hasn’t been saved.',
-      confirm: 'Discard',
-      cancel: 'Keep writing',
-    },
     missing: {
       title: 'This check-in isn’t here',
       message: 'It was deleted, or a newer one replaced it.',

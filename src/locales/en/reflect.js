@@ -27,7 +27,12 @@ export const reflect = {
   },
   kinds: { reflection: 'Reflection', sessionNote: 'Session note' },
   writtenAt: '{{date}} at {{time}}',
-  drafts: { reflection: 'Free writing', sessionNote: 'Session note', edit: 'Unsaved changes' },
+  drafts: {
+    reflection: 'Free writing',
+    sessionNote: 'Session note',
+    moodNote: 'Mood note',
+    edit: 'Unsaved changes',
+  },
   empty: {
     title: 'Your words will gather here',
     message: 'Answer a prompt or write freely, and come back to it whenever you like.',
@@ -42,10 +47,6 @@ export const reflect = {
     tooLong: 'Your text is kept as a draft. Shorten it to save.',
     hideKeyboard: 'Hide keyboard',
     discard: 'Discard draft',
-    discardTitle: 'Discard this draft?',
-    discardMessage: 'Anything you haven’t saved will be gone.',
-    discardConfirm: 'Discard',
-    keepWriting: 'Keep writing',
   },
   dictation: {
     start: 'Dictate',

@@ -1,5 +1,5 @@
-import { sortNewestFirst } from 'afterword-functions/domain/recap';
-import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+import { canResurfaceHomework } from 'afterword-functions/domain/resurfacing';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 
 const LATEST_DATE = '9999-12-31';
 
@@ -25,12 +25,8 @@ function listDoneHomework(homework) {
 /** Returns the suggestions that may be shown outside their session, newest first. */
 export function listSuggestedHomework(homework, sessions) {
   const recentSessions = sortNewestFirst(sessions, 'recordedAt').slice(0, RECENT_SESSION_COUNT);
-  const sessionIds = new Set(
-    recentSessions.filter((session) => session.canResurface).map(({ id }) => id),
-  );
   const suggestions = homework.filter(
-    ({ status, sessionId, text }) =>
-      status === 'suggested' && sessionIds.has(sessionId) && !mentionsSelfHarm(text),
+    (item) => item.status === 'suggested' && canResurfaceHomework(item, recentSessions),
   );
   return sortNewestFirst(suggestions, 'createdAt');
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { pickOwnerFields } from '../records/ownerFields.js';
 import { createEntryMerger } from './createEntryMerger.js';
-import { createNoteDrafts } from './createNoteDrafts.js';
+import { getNoteDraftId } from './noteDraftIds.js';
 import { findNearbyEntries, joinNotes, shiftInstant } from './replacementRule.js';
 
 /**
@@ -12,11 +12,10 @@ import { findNearbyEntries, joinNotes, shiftInstant } from './replacementRule.js
  * `store` holds the last check-in since launch as `lastEntry`, and the entry that it replaced as
  * `replacedEntry`. Either may be null.
  */
-export function createMood({ records, sync, userPreferences, clock, getTimeZone, logger }) {
+export function createMood({ records, sync, drafts, clock, getTimeZone, logger }) {
   const store = createStore(() => ({ lastEntry: null, replacedEntry: null }));
   const runExclusively = pLimit(1);
   const merger = createEntryMerger({ records, onReplace: handleReplace });
-  const noteDrafts = createNoteDrafts({ userPreferences });
   let unsubscribe = null;
 
   function handleReplace(latestId, olderEntry) {
@@ -89,7 +88,7 @@ export function createMood({ records, sync, userPreferences, clock, getTimeZone,
 
   /** Resolves to the deleted entry, or null when it was already gone. */
   async function deleteEntry(id) {
-    await noteDrafts.remove(id);
+    await drafts.remove(getNoteDraftId({ entryId: id }));
     return records.remove('moodEntries', id);
   }
 
@@ -116,7 +115,6 @@ export function createMood({ records, sync, userPreferences, clock, getTimeZone,
 
   return {
     store,
-    noteDrafts,
     checkIn,
     undoCheckIn,
     addEntry,

@@ -17,10 +17,6 @@ export function getDefaultPeriod({ entries, today }) {
   return ['month', 'year', 'all'].find(hasEntries) ?? 'month';
 }
 
-export function sortNewestFirst(entries) {
-  return [...entries].sort((a, b) => compareEntries(b, a));
-}
-
 /** Returns a map from each day of `entries` to the face of its latest entry. */
 export function getFacesByDate(entries) {
   return new Map([...entries].sort(compareEntries).map(({ localDate, face }) => [localDate, face]));

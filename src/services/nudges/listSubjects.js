@@ -1,6 +1,7 @@
-import { sortNewestFirst } from 'afterword-functions/domain/recap';
+import { canResurfaceHomework } from 'afterword-functions/domain/resurfacing';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
-import { getResurfaceableSessionIds, listOpenPrompts } from '../prompts/openPrompts.js';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
+import { listOpenPrompts } from '../prompts/openPrompts.js';
 
 const RECENT_MS = 21 * 86_400_000;
 const MAX_THEME_SUBJECT_COUNT = 4;
@@ -17,7 +18,7 @@ export const SUBJECT_COLLECTIONS = [
 /** Records are immutable, so a long reflection is read once however often nudges are planned. */
 const selfHarmByReflection = new WeakMap();
 
-function hasSelfHarmLanguage(reflection) {
+function isSelfHarmMentioned(reflection) {
   if (!selfHarmByReflection.has(reflection)) {
     selfHarmByReflection.set(reflection, mentionsSelfHarm(reflection.body));
   }
@@ -25,12 +26,11 @@ function hasSelfHarmLanguage(reflection) {
 }
 
 function listHomeworkSubjects({ homework, sessions }) {
-  const sessionIds = getResurfaceableSessionIds(sessions);
   return sortNewestFirst(
     homework.filter(({ status }) => status === 'open'),
     'createdAt',
   )
-    .filter(({ sessionId }) => sessionId === null || sessionIds.has(sessionId))
+    .filter((item) => canResurfaceHomework(item, sessions))
     .map(({ id, text, dueDate }) => ({ type: 'homework', text, dueDate, url: `/homework/${id}` }));
 }
 
@@ -43,9 +43,11 @@ function listRecentPrompts(journal, since) {
 /** A source with self-harm language contributes no topic, since the topic may be its subject. */
 function listRecentTopics({ sessions, reflections, topicMentions, topics }, since) {
   const sourceIds = new Set([
-    ...getResurfaceableSessionIds(sessions.filter((session) => !session.hasSelfHarmLanguage)),
+    ...sessions
+      .filter((session) => session.canResurface && !session.hasSelfHarmLanguage)
+      .map((session) => session.id),
     ...reflections
-      .filter((reflection) => reflection.createdAt >= since && !hasSelfHarmLanguage(reflection))
+      .filter((reflection) => reflection.createdAt >= since && !isSelfHarmMentioned(reflection))
       .map((reflection) => reflection.id),
   ]);
   const mentions = topicMentions.filter(
@@ -59,7 +61,7 @@ function listRecentTopics({ sessions, reflections, topicMentions, topics }, sinc
 function listThemeSubjects(journal, since) {
   const prompts = listRecentPrompts(journal, since);
   const topics = listRecentTopics(journal, since).filter(
-    (topic) => !prompts.some((prompt) => prompt.themeId === topic.id),
+    ({ id, name }) => !mentionsSelfHarm(name) && !prompts.some(({ themeId }) => themeId === id),
   );
   return [
     ...prompts.map(({ id, text }) => ({
@@ -77,7 +79,5 @@ function listThemeSubjects(journal, since) {
  */
 export function listSubjects(journal, now) {
   const since = new Date(now.getTime() - RECENT_MS).toISOString();
-  return [...listHomeworkSubjects(journal), ...listThemeSubjects(journal, since)].filter(
-    (subject) => !mentionsSelfHarm(subject.text),
-  );
+  return [...listHomeworkSubjects(journal), ...listThemeSubjects(journal, since)];
 }

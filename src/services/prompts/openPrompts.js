@@ -1,15 +1,10 @@
 import { countDaysBetween } from 'afterword-functions/domain/localDates';
-import { sortNewestFirst } from 'afterword-functions/domain/recap';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { listGeneralPrompts } from './generalPrompts.js';
 
 /** The prompts of three sessions. Older unanswered ones expire instead of accumulating. */
 const MAX_OPEN_PROMPT_COUNT = 9;
-
-/** Returns the IDs of the sessions whose content may be shown outside their own screen. */
-export function getResurfaceableSessionIds(sessions) {
-  return new Set(sessions.filter((session) => session.canResurface).map((session) => session.id));
-}
 
 /**
  * Returns the prompts that are neither answered nor dismissed, newest first. They are the general
@@ -17,7 +12,9 @@ export function getResurfaceableSessionIds(sessions) {
  */
 export function listOpenPrompts({ prompts, sessions, reflections, dismissedGeneralPromptIds }) {
   const answeredIds = new Set(reflections.map((reflection) => reflection.promptId));
-  const sessionIds = getResurfaceableSessionIds(sessions);
+  const sessionIds = new Set(
+    sessions.filter(({ canResurface }) => canResurface).map(({ id }) => id),
+  );
   const sessionPrompts = prompts.filter((prompt) => sessionIds.has(prompt.sourceSessionId));
   if (sessionPrompts.length === 0) {
     return listGeneralPrompts().filter(

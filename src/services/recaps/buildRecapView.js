@@ -3,29 +3,23 @@ import {
   hasNewRecords,
   listCoveredSessions,
   selectRecapRecords,
-  sortNewestFirst,
 } from 'afterword-functions/domain/recap';
+import { canResurfaceHomework, canResurfaceSession } from 'afterword-functions/domain/resurfacing';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
+import { createExcerpt } from '../../utils/excerpt.js';
+import { getSourceText } from './sourceText.js';
 
-const TEXT_FIELDS = { keyMoments: 'quote', reflections: 'body', homework: 'text' };
 export const GENERATED_FIELDS = ['summary', 'highlights', 'bringUp', 'sessionIds', 'generatedAt'];
-
-const MAX_EXCERPT_LENGTH = 300;
 
 function findRecord(records, id) {
   return records.find((record) => record.id === id) ?? null;
 }
 
-function canResurface(journal, sessionId) {
-  return findRecord(journal.sessions, sessionId)?.canResurface === true;
-}
-
-function createExcerpt(text) {
-  if (text === undefined || mentionsSelfHarm(text)) return null;
-  const characters = Array.from(text.replace(/\s+/g, ' ').trim());
-  return characters.length > MAX_EXCERPT_LENGTH
-    ? `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
-    : characters.join('');
+function isWithheld({ sessions }, collection, record) {
+  if (collection === 'keyMoments') return !canResurfaceSession(record.sessionId, sessions);
+  if (collection !== 'homework') return false;
+  return record.status === 'dismissed' || !canResurfaceHomework(record, sessions);
 }
 
 /**
@@ -36,9 +30,10 @@ function resolveSources(journal, sources) {
   return sources.flatMap((source) => {
     const { collection, id } = source;
     const record = findRecord(journal[collection], id);
-    if (record === null || record.status === 'dismissed') return [];
-    if (collection === 'keyMoments' && !canResurface(journal, record.sessionId)) return [];
-    return { ...source, record, excerpt: createExcerpt(record[TEXT_FIELDS[collection]]) };
+    if (record === null || isWithheld(journal, collection, record)) return [];
+    const text = getSourceText(collection, record);
+    const excerpt = text === null || mentionsSelfHarm(text) ? null : createExcerpt(text);
+    return { ...source, record, excerpt };
   });
 }
 
@@ -53,7 +48,10 @@ function listMarkedSources(journal, period) {
 
 /** The generated fields count only while every session behind them may still resurface. */
 function isGenerated(journal, recap) {
-  return Boolean(recap.generatedAt) && recap.sessionIds.every((id) => canResurface(journal, id));
+  return (
+    Boolean(recap.generatedAt) &&
+    recap.sessionIds.every((id) => canResurfaceSession(id, journal.sessions))
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 import { pickOwnerFields } from '../records/ownerFields.js';
-import { getDraftId } from './createDrafts.js';
 import { createTagger } from './createTagger.js';
+import { getDraftId } from './draftIds.js';
 
 /** Saves reflections and session notes. A save is one outbox write, and tagging follows it. */
 export function createReflections(dependencies) {

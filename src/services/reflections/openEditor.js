@@ -1,7 +1,7 @@
 import { countCharacters, MAX_REFLECTION_LENGTH } from 'afterword-functions/domain/limits';
 import { detectSelfHarmLanguage } from 'afterword-functions/domain/selfHarm';
 import { createStore } from 'zustand/vanilla';
-import { getDraftId } from './createDrafts.js';
+import { getDraftId } from './draftIds.js';
 
 /** The text is inspected after a pause in typing, never on a keystroke. */
 const INSPECTION_DELAY_MS = 700;

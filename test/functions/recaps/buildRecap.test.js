@@ -85,6 +85,55 @@ describe('generation', () => {
     ]);
   });
 
+  test.each([
+    [
+      'two check-ins',
+      {
+        sessions: [],
+        moodEntries: [
+          buildMoodEntry({ id: 'good', face: 'good', localDate: '2027-05-11' }),
+          buildMoodEntry(),
+        ],
+      },
+      ['mood', 'good'],
+    ],
+    [
+      'two homework items',
+      {
+        sessions: [],
+        homework: [buildHomework(), buildHomework({ id: 'late', dueDate: '2027-05-09' })],
+      },
+      ['late', 'homework'],
+    ],
+    [
+      'a session with one moment and one topic',
+      { topicMentions: [buildMention({ topicId: 'work' })] },
+      ['work', 'moment'],
+    ],
+    [
+      'a session note with one topic',
+      {
+        sessions: [],
+        reflections: [buildReflection({ id: 'note', kind: 'sessionNote' })],
+        topicMentions: [
+          buildMention({ sourceType: 'reflection', sourceId: 'note', topicId: 'work' }),
+        ],
+      },
+      ['work', 'note'],
+    ],
+  ])('from only %s there are still two things to bring up', (label, overrides, expectedIds) => {
+    expect(generate(overrides).bringUp.map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('homework from a session that must not resurface is not suggested', () => {
+    const recap = generate({
+      sessions: [buildSession({ canResurface: false })],
+      homework: [buildHomework({ sessionId: 'session' })],
+    });
+
+    expect(recap).toMatchObject({ hasNewData: true, bringUp: [] });
+  });
+
   test('after a skipped week the recap reaches back to the last appointment that happened', () => {
     const appointments = [buildAppointment({ skippedDates: ['2027-05-13'] })];
 
@@ -164,6 +213,21 @@ describe('a generated recap on the phone', () => {
       markedItems: [],
       suggestedItems: [],
     });
+  });
+
+  test('suggested homework disappears once its session may no longer resurface', () => {
+    const homework = [buildHomework({ sessionId: 'old' })];
+    const oldSession = buildSession({ id: 'old', recordedAt: '2027-04-29T20:00:00.000Z' });
+    const recap = generate({ homework, sessions: [buildSession(), oldSession] });
+    const journal = buildJournal({
+      homework,
+      sessions: [buildSession(), { ...oldSession, canResurface: false }],
+    });
+
+    const view = buildRecapView({ journal, recap, occurrence: getOccurrence(), timeZone });
+
+    expect(recap.bringUp[0].id).toBe('homework');
+    expect(view.suggestedItems.map(({ id }) => id)).toEqual(['work', 'boundaries']);
   });
 
   test('a marked reflection is listed without a new generation', () => {

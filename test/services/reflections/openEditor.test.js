@@ -17,14 +17,14 @@ afterEach(async () => {
   await stopPhones();
 });
 
-async function open(target = {}, services = phone.services) {
+async function openTestEditor(target = {}, services = phone.services) {
   const editor = await openEditor(services, target);
   editors.push(editor);
   return editor;
 }
 
 async function writeDraft(text, target) {
-  const editor = await open(target);
+  const editor = await openTestEditor(target);
   editor.setText(text);
   await waitForState(phone.services.drafts.store, (state) => state.writeStatus !== 'saving');
   return editor;
@@ -39,13 +39,13 @@ test('a draft is restored after a restart', async () => {
 
   await phone.restart();
 
-  expect(getText(await open())).toBe('Half a thought');
+  expect(getText(await openTestEditor())).toBe('Half a thought');
 });
 
 test('a draft belongs to its prompt', async () => {
   await writeDraft('An answer', { promptId: 'general-hopes' });
 
-  expect(getText(await open({ promptId: 'general-unsaid' }))).toBe('');
+  expect(getText(await openTestEditor({ promptId: 'general-unsaid' }))).toBe('');
 });
 
 test('a draft is encrypted on disk', async () => {
@@ -64,7 +64,7 @@ test('an unreadable draft does not hide the others', async () => {
 
   await phone.restart();
 
-  expect(getText(await open())).toBe('Half a thought');
+  expect(getText(await openTestEditor())).toBe('Half a thought');
 });
 
 test('a draft that cannot be written is reported and kept in memory', async () => {
@@ -73,7 +73,7 @@ test('a draft that cannot be written is reported and kept in memory', async () =
   await writeDraft('Half a thought');
 
   expect(phone.services.drafts.store.getState().writeStatus).toBe('failed');
-  expect(getText(await open())).toBe('Half a thought');
+  expect(getText(await openTestEditor())).toBe('Half a thought');
 });
 
 test('saving removes the draft', async () => {
@@ -111,7 +111,7 @@ test('a restored edit keeps text that another phone saved meanwhile', async () =
   await phone.restart();
   await phone.services.sync.syncNow();
 
-  await (await open({ reflectionId: original.id })).save();
+  await (await openTestEditor({ reflectionId: original.id })).save();
   await phone.services.sync.syncNow();
 
   const reflections = await phone.services.records.getAll('reflections');
@@ -128,7 +128,7 @@ test.each([
   const other = await launchSignedInPhone({ email: phone.services.user.email });
   await other.restart();
 
-  expect(getText(await open({ reflectionId: id }, other.services))).toBe(text);
+  expect(getText(await openTestEditor({ reflectionId: id }, other.services))).toBe(text);
 });
 
 test('one character over the limit is not saved', async () => {
@@ -144,11 +144,11 @@ test('text far over the limit is kept as a draft', async () => {
 
   await phone.restart();
 
-  expect(getText(await open())).toBe(text);
+  expect(getText(await openTestEditor())).toBe(text);
 });
 
 test('self-harm language at the caret of a long text is detected', async () => {
-  const editor = await open();
+  const editor = await openTestEditor();
 
   editor.setText(`I want to kill myself. ${'The day went on. '.repeat(5_000)}`);
   editor.setCaretIndex(22);

@@ -3,17 +3,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { EditHomeworkSheet } from '../../../../src/components/homework/EditHomeworkSheet.js';
 import { MissingHomeworkSheet } from '../../../../src/components/homework/HomeworkSheet.js';
 import { useNow } from '../../../../src/hooks/useNow.js';
+import { useOpenedRecord } from '../../../../src/hooks/useOpenedRecord.js';
 import { useTimeZone } from '../../../../src/hooks/useProfile.js';
-import { useRecord, useRecords } from '../../../../src/hooks/useRecords.js';
+import { useRecords } from '../../../../src/hooks/useRecords.js';
 
 export default function EditHomeworkRoute() {
   const { id } = useLocalSearchParams();
-  const item = useRecord('homework', id);
+  const item = useOpenedRecord('homework', id);
   const appointments = useRecords('appointments');
   const now = useNow();
   const timeZone = useTimeZone();
   if (item === undefined || appointments === undefined) return null;
   if (id && item === null) return <MissingHomeworkSheet />;
   const occurrence = findNextOccurrence({ appointments, now, timeZone });
-  return <EditHomeworkSheet item={item} nextAppointmentDate={occurrence?.date} />;
+  return <EditHomeworkSheet key={id} item={item} nextAppointmentDate={occurrence?.date} />;
 }

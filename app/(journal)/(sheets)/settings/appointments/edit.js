@@ -1,4 +1,4 @@
-import { sortNewestFirst } from 'afterword-functions/domain/recap';
+import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { useLocalSearchParams } from 'expo-router';
 import { EditScheduleSheet } from '../../../../../src/components/appointments/EditScheduleSheet.js';
 import { NotFoundScreen } from '../../../../../src/components/shell/NotFoundScreen.js';

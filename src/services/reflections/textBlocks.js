@@ -1,10 +1,4 @@
-const PREVIEW_LENGTH = 280;
 const BLOCK_LENGTH = 2_000;
-
-/** Returns the start of `text` on one line, so that a list never lays out a whole reflection. */
-export function getPreview(text) {
-  return text.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
-}
 
 function isLowSurrogate(character) {
   return character >= '\uDC00' && character <= '\uDFFF';
