@@ -20,7 +20,7 @@ const WIDGETS = [
     updatePeriodMillis: HOUR_MS,
   },
   {
-    name: 'Record',
+    name: 'RecordSession',
     label: 'Record',
     description: 'Go straight to recording a session.',
     size: SMALL_SIZE,

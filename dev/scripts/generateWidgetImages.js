@@ -33,7 +33,7 @@ await runWithStack({ canReuse: true }, async () => {
       route.fulfill({ contentType: 'text/html', body: GALLERY_HTML }),
     );
     await page.goto(GALLERY_URL, { timeout: BUNDLE_TIMEOUT_MS });
-    for (const name of ['CheckIn', 'ShowingUp', 'Record']) {
+    for (const name of ['CheckIn', 'ShowingUp', 'RecordSession']) {
       const path = join(outputDirectory, `${name}.png`);
       await page.locator(`#${name}-light`).screenshot({ path, omitBackground: true });
     }

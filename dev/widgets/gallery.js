@@ -12,7 +12,7 @@ const SAMPLES = [
   { id: 'CheckIn', name: 'CheckIn', width: 332 },
   { id: 'ShowingUp', name: 'ShowingUp', width: 158, week: SAMPLE_WEEK },
   { id: 'ShowingUp-empty', name: 'ShowingUp', width: 158, week: null },
-  { id: 'Record', name: 'Record', width: 158 },
+  { id: 'RecordSession', name: 'RecordSession', width: 158 },
 ];
 
 function toCss({ width, height, flexGap, backgroundGradient: gradient, ...style } = {}) {

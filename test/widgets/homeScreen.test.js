@@ -94,7 +94,7 @@ function defineIosTests() {
   });
 
   test('the record widget links to Record', () => {
-    expect(findValues(renderEntry('Record'), 'url')).toEqual(['afterword://record']);
+    expect(findValues(renderEntry('RecordSession'), 'url')).toEqual(['afterword://record']);
   });
 
   test('the week shows its counts', () => {
@@ -119,14 +119,14 @@ function defineIosTests() {
   test.each([
     ['CheckIn', ['#0B1722', '#211B3C']],
     ['ShowingUp', ['#0B1722', '#211B3C']],
-    ['Record', ['#0A5C99', '#41409F']],
+    ['RecordSession', ['#0A5C99', '#41409F']],
   ])('%s draws its own dark background on iOS 16', (name, expected) => {
     const tree = renderEntry(name, { colorScheme: 'dark', widgetContentMargins: undefined });
 
     expect(findValues(tree, 'colors')).toEqual([expected]);
   });
 
-  test.each(['CheckIn', 'ShowingUp', 'Record'])('%s renders a placeholder', (name) => {
+  test.each(['CheckIn', 'ShowingUp', 'RecordSession'])('%s renders a placeholder', (name) => {
     expect(renderLayout(name, {}).type).toBe('SpacerView');
   });
 }
@@ -158,7 +158,7 @@ function defineAndroidTests() {
   });
 
   test('the record widget links to Record', () => {
-    expect(drawings.Record.light.props).toMatchObject({
+    expect(drawings.RecordSession.light.props).toMatchObject({
       clickAction: 'OPEN_URI',
       clickActionData: { uri: 'afterword://record' },
     });

@@ -1,5 +1,5 @@
 export const widgets = {
-  checkIn: { title: 'How are you feeling?', face: 'Check in: {{face}}' },
+  checkIn: { title: 'How are you right now?', face: 'Check in: {{face}}' },
   showingUp: {
     title: 'Showing up',
     subtitle: 'This week',

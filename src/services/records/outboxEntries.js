@@ -77,6 +77,8 @@ export function getChangedTextFields(entry) {
 /** Whether `entry` holds text that becomes a new record if another phone deletes this one. */
 export function outlivesDeletion(entry) {
   if (COLLECTIONS[entry.collection].isCreatedByServer) return false;
+  // The other phone can know an unedited creation only from a push whose response was lost.
+  if (entry.replacedTextHashes.length === 0) return false;
   return getChangedTextFields(entry).some((field) => entry.fields[field]);
 }
 

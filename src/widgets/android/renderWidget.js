@@ -4,7 +4,7 @@ import { RecordWidget } from './RecordWidget.js';
 import { ShowingUpWidget } from './ShowingUpWidget.js';
 
 /** By the names in config/createWidgetPlugins.cjs. */
-const WIDGETS = { CheckIn: CheckInWidget, ShowingUp: ShowingUpWidget, Record: RecordWidget };
+const WIDGETS = { CheckIn: CheckInWidget, ShowingUp: ShowingUpWidget, RecordSession: RecordWidget };
 
 export const WIDGET_NAMES = Object.keys(WIDGETS);
 

@@ -34,7 +34,7 @@ async function addSharedImage(option) {
 export function createIosHomeScreen({ clock }) {
   const checkIn = createWidget('CheckIn', CheckInWidget);
   const showingUp = createWidget('ShowingUp', ShowingUpWidget);
-  const record = createWidget('Record', RecordWidget);
+  const record = createWidget('RecordSession', RecordWidget);
   const createProps = (content) => ({ content, schemes: COLORS });
   const createEntry = (date, week) => ({ date, props: createProps(getShowingUpContent(week)) });
 

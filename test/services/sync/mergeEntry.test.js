@@ -94,3 +94,10 @@ test('an editor that outlasts an unsent deletion saves a new record', () => {
 
   expect(result).toEqual({ copy: { body: 'typed' } });
 });
+
+test('a replayed creation does not bring back text that another phone deleted', () => {
+  const fields = { body: 'regretted' };
+  const entry = buildCreationEntry({ collection: 'reflections', recordId: 'reflection', fields });
+
+  expect(mergeEntry(entry, { isDeleted: true })).toEqual({});
+});
