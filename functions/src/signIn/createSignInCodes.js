@@ -1,7 +1,8 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '../../domain/signInInput.js';
 import { HttpError } from '../http/HttpError.js';
-import { ADDRESS_LIMITS, addSend, CALLER_LIMITS, LONGEST_WINDOW_MS } from './sendLimits.js';
+import { addRequestTime } from '../http/rateLimits.js';
+import { ADDRESS_LIMITS, CALLER_LIMITS, LONGEST_WINDOW_MS, RESEND_LIMIT } from './sendLimits.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -35,10 +36,13 @@ export function createSignInCodes({ firestore, clock, getHashKey, callerLimits =
         getRef('caller', callerId),
       );
       const countSend = (snapshot, limits) =>
-        addSend({ sentTimesMs: snapshot.get('sentTimesMs'), nowMs, limits });
+        addRequestTime({ timesMs: snapshot.get('sentTimesMs'), nowMs, limits });
+      const addressLimits = address.get('codeHash')
+        ? [RESEND_LIMIT, ...ADDRESS_LIMITS]
+        : ADDRESS_LIMITS;
       transaction.set(caller.ref, { sentTimesMs: countSend(caller, callerLimits), deleteAt });
       transaction.set(address.ref, {
-        sentTimesMs: countSend(address, ADDRESS_LIMITS),
+        sentTimesMs: countSend(address, addressLimits),
         codeHash: computeHash('code', email, code),
         expiresAtMs: nowMs + CODE_LIFETIME_MINUTES * 60_000,
         attemptCount: 0,
@@ -46,6 +50,11 @@ export function createSignInCodes({ firestore, clock, getHashKey, callerLimits =
       });
     });
     return code;
+  }
+
+  /** Invalidates the code of `email`. It still counts towards the hourly and daily limits. */
+  async function revokeCode(email) {
+    await getRef('address', email).update({ codeHash: null });
   }
 
   /** Resolves to a failure code, or null. It does not throw, so that the attempt is committed. */
@@ -70,5 +79,5 @@ export function createSignInCodes({ firestore, clock, getHashKey, callerLimits =
     if (failure) throw new HttpError(400, failure, FAILURE_MESSAGES[failure]);
   }
 
-  return { issueCode, redeemCode };
+  return { issueCode, revokeCode, redeemCode };
 }

@@ -22,7 +22,13 @@ export function createSignInFunctions({ auth, mailer, secrets = [], ...dependenc
   /** Never looks the address up, so known and unknown addresses get the same answer. */
   async function requestSignInCode({ params: { email }, request }) {
     const code = await codes.issueCode({ email, callerId: getCallerId(request) });
-    await mailer.sendSignInCode({ email, code });
+    try {
+      await mailer.sendSignInCode({ email, code });
+    } catch (error) {
+      // Otherwise an immediate retry would be told to use a code that was never sent.
+      await codes.revokeCode(email);
+      throw error;
+    }
   }
 
   async function verifySignInCode({ params }) {

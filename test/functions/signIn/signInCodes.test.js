@@ -14,6 +14,7 @@ function createFixture() {
     clock,
     email,
     issueCode: (overrides) => codes.issueCode({ email, callerId, ...overrides }),
+    revokeCode: () => codes.revokeCode(email),
     redeemCode: (code) => codes.redeemCode({ email, code }),
   };
 }
@@ -73,6 +74,21 @@ test('a second code within 30 seconds is refused', async () => {
   await issueCode();
 
   await expect(issueCode()).rejects.toMatchObject({ status: 429, code: 'resend-too-soon' });
+});
+
+test('a code whose email failed can be replaced at once', async () => {
+  const { issueCode, revokeCode } = createFixture();
+  await issueCode();
+  await revokeCode();
+
+  await expect(issueCode()).resolves.toMatch(/^\d{6}$/);
+});
+
+test('a used code can be replaced at once', async () => {
+  const { issueCode, redeemCode } = createFixture();
+  await redeemCode(await issueCode());
+
+  await expect(issueCode()).resolves.toMatch(/^\d{6}$/);
 });
 
 test('an address gets five codes an hour, from any callers', async () => {
