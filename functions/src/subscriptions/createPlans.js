@@ -2,8 +2,9 @@ import { logger } from 'firebase-functions';
 import { isEntitled } from '../../domain/subscription.js';
 import { getUserRef } from '../firestore/userRecords.js';
 import { HttpError } from '../http/HttpError.js';
-import { queryUserSubscriptions, savePurchase } from './savePurchase.js';
+import { savePurchase } from './savePurchase.js';
 import { STORE_UNAVAILABLE_CODE } from './storeRequests.js';
+import { queryUserSubscriptions } from './subscriptionQueries.js';
 
 const ENDED_STATUSES = ['expired', 'refunded', 'replaced'];
 /** Bounds the requests for a subscription that stays lapsed, as it does during billing retry. */

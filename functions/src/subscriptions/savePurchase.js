@@ -1,21 +1,15 @@
-import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { addSyncFields, getUserRef } from '../firestore/userRecords.js';
 import { buildPlanFields } from './planFields.js';
-
-function getSubscriptionRef(firestore, store, purchaseToken) {
-  const tokenHash = createHash('sha256').update(purchaseToken).digest('hex');
-  return firestore.collection('subscriptions').doc(`${store}_${tokenHash}`);
-}
-
-export function queryUserSubscriptions(firestore, uid) {
-  return firestore.collection('subscriptions').where('uid', '==', uid);
-}
+import {
+  getSubscriptionRef,
+  queryAccountTokenUser,
+  queryUserSubscriptions,
+} from './subscriptionQueries.js';
 
 async function findAccountTokenUid({ firestore, transaction }, accountToken) {
   if (accountToken === null) return undefined;
-  const query = firestore.collection('users').where('billingAccountToken', '==', accountToken);
-  return (await transaction.get(query.limit(1))).docs[0]?.id;
+  return (await transaction.get(queryAccountTokenUser(firestore, accountToken))).docs[0]?.id;
 }
 
 /** Resolves to the user documents of `uids` that exist, in order and without repeats. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PROJECT_ID } from '../../../dev/emulatorSettings.js';
 import { createFakePurchaseToken } from '../../fakes/fakePurchases.js';
 import { callFunction, createServerUser } from '../../support/adminEmulators.js';
+import { exhaustStoreRequests } from './planFixture.js';
 
 const DATABASE_PATH = `projects/${PROJECT_ID}/databases/(default)/documents`;
 const DATABASE_URL = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${DATABASE_PATH}`;
@@ -59,6 +60,7 @@ describe('rules', () => {
     ['freeSecondsUsed', { integerValue: 0 }],
     ['longestFreeSessionSec', { integerValue: 10_800 }],
     ['lastPlusSessionId', { stringValue: 'session' }],
+    ['lateSessionExpiry', { nullValue: null }],
   ])('the owner cannot write %s', async (field, value) => {
     expect(await writeAsUser(`users/${user.uid}`, { [field]: value }, 2)).toBe(403);
   });
@@ -106,6 +108,15 @@ describe('functions', () => {
 
     expect(status).toBe(expectedStatus);
     expect((await user.userRef.get()).data()).toMatchObject(SPENT_PROFILE);
+  });
+
+  test('too many refreshPlan calls are refused, and do not block a purchase', async () => {
+    await exhaustStoreRequests('refreshPlan', user.uid);
+
+    const refresh = await callFunction('refreshPlan', { idToken: user.idToken, params: {} });
+    const verification = await verifyPurchase();
+
+    expect([refresh.status, verification.status]).toEqual([429, 200]);
   });
 
   test('verifyPurchase does not recreate a deleted user document', async () => {

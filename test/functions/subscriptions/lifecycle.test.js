@@ -1,9 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { createSubscriptionFunctions } from 'afterword-functions/src/subscriptions/createSubscriptionFunctions';
 import { savePurchase } from 'afterword-functions/src/subscriptions/savePurchase';
 import { logger } from 'firebase-functions';
 import { admin } from '../../support/adminEmulators.js';
-import { createAccount, NEXT_MONTH, NEXT_YEAR, PAST, startPlanFixture } from './planFixture.js';
+import {
+  createAccount,
+  exhaustStoreRequests,
+  NEXT_MONTH,
+  NEXT_YEAR,
+  PAST,
+  startPlanFixture,
+} from './planFixture.js';
 import { signPayload } from './storeServers.js';
 
 const AFTER_EXPIRY = '2027-06-07T12:00:01.000Z';
@@ -36,8 +44,11 @@ async function postAppleNotification(signedPayload) {
   return response.statusCode;
 }
 
-async function notifyApple({ purchaseToken }, notificationType) {
-  const signedTransactionInfo = await signPayload({ originalTransactionId: purchaseToken });
+async function notifyApple({ purchaseToken, accountToken }, notificationType) {
+  const signedTransactionInfo = await signPayload({
+    originalTransactionId: purchaseToken,
+    appAccountToken: accountToken,
+  });
   return postAppleNotification(
     await signPayload({ notificationType, data: { signedTransactionInfo } }),
   );
@@ -138,6 +149,26 @@ describe('notifications', () => {
 
     expect(await postAppleNotification(signedPayload)).toBe(200);
     await expect(notifyPlay({ testNotification: { version: '1.0' } })).resolves.toBeUndefined();
+  });
+
+  test('an App Store purchase that the phone never reported is granted', async () => {
+    await notifyApple(fixture.addApplePurchase(account), 'SUBSCRIBED');
+
+    expect((await account.getProfile()).plan).toBe('plus');
+  });
+
+  test('a notification about no known account causes no store request', async () => {
+    const status = await notifyApple({ purchaseToken: '123', accountToken: randomUUID() });
+
+    expect([status, fixture.appStore.requestCount]).toEqual([200, 0]);
+  });
+
+  test("an account's 61st notification in an hour causes no store request", async () => {
+    await exhaustStoreRequests('receiveAppStoreNotification', account.uid);
+
+    const status = await notifyApple(fixture.addApplePurchase(account), 'SUBSCRIBED');
+
+    expect([status, fixture.appStore.requestCount]).toEqual([429, 0]);
   });
 
   test('a malformed payload is answered with 400', async () => {

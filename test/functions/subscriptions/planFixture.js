@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { getUserRef } from 'afterword-functions/src/firestore/userRecords';
+import { countStoreRequest } from 'afterword-functions/src/subscriptions/countStoreRequest';
 import { createPlans } from 'afterword-functions/src/subscriptions/createPlans';
 import { admin } from '../../support/adminEmulators.js';
 import { startStoreServers } from './storeServers.js';
@@ -15,6 +16,11 @@ export async function createAccount() {
   const userRef = getUserRef(admin.firestore, uid);
   await userRef.set({ plan: 'free', planRenewsAt: null, billingAccountToken: accountToken });
   return { uid, accountToken, userRef, getProfile: async () => (await userRef.get()).data() };
+}
+
+/** Counts the 60 calls of `functionName` that the account `uid` may make in an hour. */
+export async function exhaustStoreRequests(functionName, uid) {
+  for (let count = 0; count < 60; count += 1) await countStoreRequest(admin, { functionName, uid });
 }
 
 /** The production plan logic and store clients, against local store servers and Firestore. */
