@@ -100,6 +100,7 @@ export async function analyzeSession(dependencies, { uid, sessionId }) {
     batch.set(user.ref.collection('transcripts').doc(sessionId), addSyncFields({ segments }));
     return {
       defaultTitle: createSessionTitle(topicNames),
+      themeIds: analysis.themes.map(({ themeId }) => themeId),
       durationSec: session.get('durationSec') + getUnmeasuredSec(chunks),
       hasSpeech: segments.length > 0,
       hasSelfHarmLanguage: analysis.hasSelfHarmLanguage,

@@ -40,7 +40,8 @@ const markerOffsetSchema = z
  * Creates the functions that take a recording from its first chunk to `ready`.
  *
  * Besides `auth`, `firestore` and `clock`, the argument holds:
- * - `getCurrentPlan(uid)`, which resolves to `free` or `plus`, and `planSecrets`, which it reads.
+ * - `getCurrentPlan(uid)`, which updates the user's plan fields and resolves to `free` or `plus`,
+ *   and `planSecrets`, which it reads.
  * - `transcriber.transcribeAudio(samples, { uid, sessionId, chunkIndex })`, which takes 16 kHz mono
  *   Float32 samples and resolves to `[{ startSec, endSec, text }]`, timed from the first sample.
  * - `analyzer.analyzeTranscript(input)`, as in ../analysis/analyzeTranscript.js.

@@ -1,6 +1,6 @@
-import { canStartRecording } from '../../domain/allowance.js';
 import { addSyncFields, getUserRef } from '../firestore/userRecords.js';
-import { assertUserExists, createAllowanceError } from './processingErrors.js';
+import { admitSession } from './admitSession.js';
+import { assertUserExists } from './processingErrors.js';
 import { retryOnConflict } from './retryOnConflict.js';
 import { getSessionRef } from './sessionRefs.js';
 import { readSessionRecord, requireUserDocument } from './sessionStore.js';
@@ -8,6 +8,7 @@ import { readSessionRecord, requireUserDocument } from './sessionStore.js';
 const INITIAL_FIELDS = {
   title: null,
   defaultTitle: null,
+  themeIds: [],
   status: 'recording',
   durationSec: 0,
   freeSec: 0,
@@ -28,8 +29,10 @@ const INITIAL_FIELDS = {
 };
 
 /** Admits a recording under the allowance. A repeated call returns the existing session. */
-export async function createSession({ firestore, getCurrentPlan }, params) {
+export async function createSession({ firestore, clock, getCurrentPlan }, params) {
   const { uid, sessionId, recordedAt, appointmentId, consent } = params;
+  // This brings the plan fields of the user document up to date.
+  await getCurrentPlan(uid);
   await retryOnConflict(async () => {
     const [user, session] = await firestore.getAll(
       getUserRef(firestore, uid),
@@ -38,17 +41,14 @@ export async function createSession({ firestore, getCurrentPlan }, params) {
     assertUserExists(user);
     if (session.exists) return;
 
-    const plan = await getCurrentPlan(uid);
-    if (!canStartRecording({ plan, freeSecondsUsed: user.get('freeSecondsUsed') })) {
-      throw createAllowanceError(user);
-    }
+    const userChanges = admitSession(user, { sessionId, recordedAt, now: clock.now() });
     const batch = firestore.batch();
     batch.create(
       session.ref,
       addSyncFields({ ...INITIAL_FIELDS, recordedAt, appointmentId, consent }),
     );
-    if (plan === 'plus') batch.update(user.ref, addSyncFields({ lastPlusSessionId: sessionId }));
-    requireUserDocument(batch, user);
+    if (userChanges === null) requireUserDocument(batch, user);
+    else batch.update(user.ref, addSyncFields(userChanges), { lastUpdateTime: user.updateTime });
     await batch.commit();
   });
   return { session: await readSessionRecord(firestore, params) };

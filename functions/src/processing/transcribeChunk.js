@@ -38,7 +38,10 @@ function acquireLease({ firestore, clock }, chunkKey) {
   });
 }
 
-/** Returns the chunk's segments in session time, or null when decoding or recognition fails. */
+/**
+ * Returns the chunk's segments in session time, or null when decoding or recognition fails. A chunk
+ * starts at its index times 60 s, as in playback, so a short or skipped one shifts no later time.
+ */
 async function recognizeSpeech({ transcriber, logger }, chunkKey, bytes) {
   const toSessionSec = (chunkSec) =>
     Math.round((chunkKey.chunkIndex * CHUNK_DURATION_SEC + chunkSec) * 100) / 100;

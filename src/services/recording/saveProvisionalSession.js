@@ -12,6 +12,7 @@ export function saveProvisionalSession(records, { id, recordedAt, appointmentId 
       consent: true,
       title: null,
       defaultTitle: null,
+      themeIds: [],
       chunkCount: null,
       chunksUploaded: 0,
       chunksTranscribed: 0,

@@ -101,3 +101,41 @@ test('sessions stockpiled on Plus are refused after it ends', async () => {
 
   await expect(server.uploadChunk(0)).rejects.toMatchObject(REFUSAL);
 });
+
+describe('a session that was recorded offline on Plus and arrives after its end', () => {
+  const EXPIRES_AT = '2026-03-04T18:00:00.000Z';
+
+  function createLapsedServer({ status = 'expired', now = '2026-03-05T09:00:00.000Z' } = {}) {
+    const profile = { freeSecondsUsed: 7_200, subscription: { status, expiresAt: EXPIRES_AT } };
+    return createProcessingServer({ profile, startTime: Date.parse(now) });
+  }
+
+  test('is processed uncharged', async () => {
+    const server = await createLapsedServer();
+
+    await server.createSession();
+    await server.uploadChunk(0);
+
+    expect(await server.readUsedSec()).toBe(7_200);
+  });
+
+  test('is the only one, also among parallel calls', async () => {
+    const server = await createLapsedServer();
+
+    await Promise.allSettled(
+      ['a', 'b', 'c'].map((sessionId) => server.createSession({ sessionId })),
+    );
+
+    expect(await server.listLiveRecords('sessions')).toHaveLength(1);
+  });
+
+  test.each([
+    ['after a refund', { status: 'refunded' }, {}],
+    ['a week later', { now: '2026-03-11T18:00:00.000Z' }, {}],
+    ['when it began after the end', {}, { recordedAt: '2026-03-04T18:00:01.000Z' }],
+  ])('is refused %s', async (_name, options, params) => {
+    const server = await createLapsedServer(options);
+
+    await expect(server.createSession(params)).rejects.toMatchObject(REFUSAL);
+  });
+});

@@ -1,3 +1,4 @@
+import { createFakeAnalyzer } from '../../fakes/createFakeAnalyzer.js';
 import {
   createProcessingServer,
   failTranscriber,
@@ -119,6 +120,17 @@ describe('transcribing', () => {
       { startSec: 120.5, endSec: 121, text: 'chunk 2' },
       { startSec: 180.5, endSec: 181, text: 'chunk 3' },
     ]);
+  });
+
+  test('a chunk shorter than a minute does not shift the times of the next', async () => {
+    await server.createSession();
+    await server.uploadChunk(0, { durationSec: 1.5 });
+    await server.uploadChunk(1);
+
+    await server.transcribeChunk(1);
+
+    const { segments } = await server.readDocument('sessions/first/chunks/1');
+    expect(segments).toMatchObject([{ startSec: 60.5 }]);
   });
 
   test('calls during a slow transcription use no attempt', async () => {
@@ -246,6 +258,18 @@ describe('analyzing', () => {
     expect(await server.listLiveRecords('topicMentions')).toMatchObject([{ topicId: 'work' }]);
     expect(await server.listLiveRecords('homework')).toMatchObject([{ status: 'suggested' }]);
     expect(await server.listLiveRecords('prompts')).toMatchObject([{ sourceSessionId: 'first' }]);
+  });
+
+  test("the session keeps the analyzer's order of themes", async () => {
+    const themes = [{ themeId: 'work' }, { themeId: 'anger' }];
+    server.dependencies.analyzer = {
+      analyzeTranscript: (input) => ({ ...createFakeAnalyzer().analyzeTranscript(input), themes }),
+    };
+    await server.transcribeSession(1);
+
+    const { session } = await server.analyzeSession();
+
+    expect(session.themeIds).toEqual(['work', 'anger']);
   });
 
   test("the owner's title and topic name are kept", async () => {
