@@ -73,6 +73,10 @@ export const recording = {
       message: 'What was said during it is missing. The rest is saved.',
     },
   },
+  limitNotification: {
+    title: 'Your recording is nearing 3 hours',
+    message: 'It stops and saves by itself in 10 minutes.',
+  },
   controls: { mark: 'Mark moment', stop: 'Stop', pause: 'Pause', resume: 'Resume' },
   markCount_one: '1 moment marked, at {{offset}}',
   markCount_other: '{{count}} moments marked, the last at {{offset}}',

@@ -2,6 +2,7 @@ import { MAX_SESSION_SEC } from 'afterword-functions/domain/limits';
 import pLimit from 'p-limit';
 import { createRecordingSteps } from './createRecordingSteps.js';
 import { getRecordableSec } from './diskSpace.js';
+import { updateLimitWarning } from './limitWarning.js';
 
 /**
  * The recording in progress. It lives above the screens, so it continues while the user browses.
@@ -26,7 +27,15 @@ export function createRecording(dependencies) {
     },
     onEnd: (event) => runInBackground(steps.handleCaptureEnd, event),
   });
-  let unsubscribe = null;
+  // Its own queue, so that a slow notification service never delays the audio.
+  const runWarningUpdate = pLimit(1);
+  let unsubscribers = [];
+
+  function refreshLimitWarning() {
+    const isRecording = steps.store.getState().status === 'recording';
+    const progress = { isRecording, ...steps.durationStore.getState() };
+    return runWarningUpdate(updateLimitWarning, dependencies, progress).catch(logger.error);
+  }
 
   /** The user can continue a recording whose appointment may still be going on. */
   async function recoverRecordings() {
@@ -39,13 +48,21 @@ export function createRecording(dependencies) {
 
   function start() {
     runInBackground(recoverRecordings);
-    unsubscribe = appState.subscribe(() => runInBackground(steps.saveProgress));
+    // A recording that was killed has left its warning scheduled.
+    refreshLimitWarning();
+    unsubscribers = [
+      appState.subscribe(() => runInBackground(steps.saveProgress)),
+      steps.store.subscribe((state, previous) => {
+        if (state.status !== previous.status) refreshLimitWarning();
+      }),
+    ];
   }
 
   /** Leaves an open recording unfinished, for the next launch to recover. */
-  function stop() {
-    unsubscribe?.();
-    return runExclusively(steps.release);
+  async function stop() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    await runExclusively(steps.release);
+    await refreshLimitWarning();
   }
 
   async function discard(sessionId) {

@@ -2,10 +2,9 @@ import { MAX_SESSION_SEC } from 'afterword-functions/domain/limits';
 import { createStore } from 'zustand/vanilla';
 import { createMicrophone } from './createMicrophone.js';
 import { getRecordableSec } from './diskSpace.js';
+import { LIMIT_WARNING_SEC } from './limitWarning.js';
 import { openSplitter } from './openSplitter.js';
 import { saveProvisionalSession } from './saveProvisionalSession.js';
-
-const LIMIT_WARNING_SEC = MAX_SESSION_SEC - 600;
 
 /** Closer marks are one moment. This also keeps 3 hours under the server's 1,000 markers. */
 const MIN_MARKER_INTERVAL_SEC = 12;
@@ -74,8 +73,9 @@ export function createRecordingSteps(dependencies, microphoneListeners) {
   /** `resolveSessionId` runs once the microphone is available, so a refusal creates no session. */
   async function startCapture(resolveSessionId) {
     const { path, canRecordInBackground } = await microphone.prepare();
+    let sessionId = null;
     try {
-      const sessionId = await resolveSessionId();
+      sessionId = await resolveSessionId();
       await localRecordings.update(sessionId, { capturePath: path });
       microphone.start(splitter.getDurationSec());
       const changes = { sessionId, canRecordInBackground, pauseReason: null, hasGap: false };
@@ -83,6 +83,8 @@ export function createRecordingSteps(dependencies, microphoneListeners) {
       return sessionId;
     } catch (error) {
       await microphone.stop();
+      // The session exists by now, so it stays open for Resume or Stop.
+      if (sessionId !== null) updateState({ sessionId, status: 'interrupted', pauseReason: null });
       throw error;
     }
   }

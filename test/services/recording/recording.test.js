@@ -370,7 +370,64 @@ describe('a locked phone', () => {
   });
 });
 
+describe('the notification at 2 h 50 min', () => {
+  async function beginWithNotifications() {
+    const device = await launchDevice();
+    device.nudgeSender.permission = 'granted';
+    await device.recording.begin();
+    return device;
+  }
+
+  async function listDelaysSec({ nudgeSender, clock }) {
+    await jest.advanceTimersByTimeAsync(0);
+    const getDelaySec = ({ scheduledFor }) => (new Date(scheduledFor) - clock.now()) / 1000;
+    return nudgeSender.getScheduled().map(getDelaySec);
+  }
+
+  test('is scheduled at the start, since a locked phone runs no timer', async () => {
+    const device = await beginWithNotifications();
+
+    expect(await listDelaysSec(device)).toEqual([10_200]);
+  });
+
+  test('follows recorded time after a pause', async () => {
+    const device = await beginWithNotifications();
+    device.recorder.recordFor(64);
+    await device.recording.pause();
+    device.clock.advance(HOUR_MS);
+
+    await device.recording.resume();
+
+    expect(await listDelaysSec(device)).toEqual([10_136]);
+  });
+
+  test.each(['pause', 'finish', 'stop'])('is cancelled by %s', async (command) => {
+    const device = await beginWithNotifications();
+
+    await device.recording[command]();
+
+    expect(await listDelaysSec(device)).toEqual([]);
+  });
+});
+
 describe('refusals and failures', () => {
+  test('a recorder that fails to start leaves its session open for Resume', async () => {
+    const device = await launchDevice();
+    const { prepareCapture } = device.recorder;
+    jest.spyOn(device.recorder, 'prepareCapture').mockImplementationOnce(async (options) => ({
+      ...(await prepareCapture(options)),
+      start() {
+        throw new Error('audio session is busy');
+      },
+    }));
+    await expect(device.recording.begin()).rejects.toThrow('audio session is busy');
+
+    await device.recording.resume();
+
+    const [sessionId] = device.sessions.keys();
+    expect(device.recording.store.getState()).toMatchObject({ status: 'recording', sessionId });
+  });
+
   test('a denied permission creates no session', async () => {
     const device = await launchDevice();
     device.recorder.isPermissionGranted = false;
