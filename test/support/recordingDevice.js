@@ -49,6 +49,7 @@ export function createRecordingDevice(format, overrides = {}) {
   async function launch() {
     await device.recording?.stop();
     const localStore = createLocalStore({ ...adapters, scope: 'user' });
+    device.localStore = localStore;
     const dependencies = { ...adapters, uid: 'user', localStore, records };
     device.localRecordings = await openLocalRecordings(dependencies);
     device.recording = createRecording({

@@ -1,14 +1,17 @@
 import { jest } from '@jest/globals';
 import fc from 'fast-check';
 import { findAdtsFrameOffsets } from '../../../functions/domain/audio/adts.js';
+import { parseChunk } from '../../../functions/domain/audio/chunks.js';
 import { encodeMulaw } from '../../../functions/domain/audio/mulaw.js';
-import { createRecordingDevice } from '../../support/recordingDevice.js';
+import { createFakeProcessingApi } from '../../fakes/createFakeProcessingApi.js';
+import { REQUEST_FAULTS } from '../../support/requestFaults.js';
+import { createUploadingDevice } from '../../support/uploadingDevice.js';
 
 const SEED = 20_260_507;
 const SCHEDULES_PER_FORMAT = 120;
 
-// Ticks come only from the schedule.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'performance'] });
+// Ticks and retries come only from the schedule.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
 
 const durationArbitrary = fc.oneof(
   fc.integer({ min: 100, max: 3_000 }).map((ms) => ms / 1000),
@@ -26,6 +29,11 @@ const stepArbitrary = fc.record({
 const scheduleArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { minLength: 2, maxLength: 8 }),
   killAtFinishWrite: fc.option(fc.nat(10), { freq: 2 }),
+  // Requests take these faults in order, and those after the last one succeed.
+  faults: fc.array(fc.constantFrom(...Object.keys(REQUEST_FAULTS)), {
+    minLength: 6,
+    maxLength: 20,
+  }),
 });
 
 function trimToWholeFrames(format, bytes) {
@@ -49,9 +57,24 @@ async function runWithKill(device, writeIndex, action) {
   if (writeIndex !== null && writeCount > writeIndex) await device.launch();
 }
 
-/** Returns the chunks of the recording, and the capture bytes that they must contain. */
-async function runSchedule(format, { steps, killAtFinishWrite }) {
-  const device = createRecordingDevice(format);
+function addFaults(server, faults) {
+  const remainingFaults = [...faults];
+  return {
+    call: (...args) =>
+      REQUEST_FAULTS[remainingFaults.shift() ?? 'none'](() => server.call(...args)),
+  };
+}
+
+/** Ends the queue's backoff delays, and lets its pending requests and writes advance. */
+function advanceUploads(device) {
+  device.uploads.resume();
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Returns every upload of each chunk, and the capture bytes that the chunks must contain. */
+async function runSchedule(format, { steps, killAtFinishWrite, faults }) {
+  const server = createFakeProcessingApi();
+  const device = createUploadingDevice(format, addFaults(server, faults));
   const { recorder, fileSystem } = device;
   await device.launch();
   const sessionId = await device.recording.begin();
@@ -64,6 +87,7 @@ async function runSchedule(format, { steps, killAtFinishWrite }) {
   }
 
   for (const { durationSec, event, lostByteCount, killAtWrite } of steps) {
+    await advanceUploads(device);
     await device.recording.resume();
     const path = recorder.getCapturePath();
     const previousSize = fileSystem.getSize(path);
@@ -92,28 +116,38 @@ async function runSchedule(format, { steps, killAtFinishWrite }) {
   await runWithKill(device, killAtFinishWrite, device.recording.finish);
   await device.recording.finish();
   markSaved();
+  while (!device.uploads.getState(sessionId).isComplete) await advanceUploads(device);
+  await device.uploads.stop();
+  const { uploadsByIndex } = server;
   return {
-    chunks: await device.readChunks(sessionId),
-    isFinished: device.localRecordings.get(sessionId).isFinished,
+    uploadsByChunk: Array.from({ length: uploadsByIndex.size }, (_, index) =>
+      uploadsByIndex.get(index),
+    ),
     captureBytes: Buffer.concat(savedSegments),
   };
 }
 
-test.each(['aac', 'wav'])('every %s frame is in exactly one chunk, in order', async (format) => {
-  async function assertNoFrameIsLost(schedule) {
-    const { chunks, isFinished, captureBytes } = await runSchedule(format, schedule);
+test.each(['aac', 'wav'])(
+  'every %s frame is uploaded in exactly one chunk, in order',
+  async (format) => {
+    async function assertNoFrameIsLost(schedule) {
+      const { uploadsByChunk, captureBytes } = await runSchedule(format, schedule);
 
-    const expectedBytes = format === 'wav' ? encodeMulaw(captureBytes) : captureBytes;
-    const chunkBytes = Buffer.concat(chunks.map((chunk) => chunk.audioBytes));
-    expect(isFinished).toBe(true);
-    expect(chunkBytes).toHaveLength(expectedBytes.length);
-    expect(chunkBytes.equals(expectedBytes)).toBe(true);
-    for (const chunk of chunks.slice(0, -1)) expect(chunk.durationSec).toBeCloseTo(60, 1);
-    for (const chunk of chunks) expect(chunk.durationSec).toBeLessThan(61);
-  }
+      const chunks = uploadsByChunk.map(([bytes]) => parseChunk(bytes));
+      const expectedBytes = format === 'wav' ? encodeMulaw(captureBytes) : captureBytes;
+      const chunkBytes = Buffer.concat(chunks.map((chunk) => chunk.audioBytes));
+      expect(chunkBytes).toHaveLength(expectedBytes.length);
+      expect(chunkBytes.equals(expectedBytes)).toBe(true);
+      for (const chunk of chunks.slice(0, -1)) expect(chunk.durationSec).toBeCloseTo(60, 1);
+      for (const chunk of chunks) expect(chunk.durationSec).toBeLessThan(61);
+      for (const [firstBytes, ...repeats] of uploadsByChunk) {
+        expect(repeats.every((bytes) => Buffer.compare(bytes, firstBytes) === 0)).toBe(true);
+      }
+    }
 
-  await fc.assert(fc.asyncProperty(scheduleArbitrary, assertNoFrameIsLost), {
-    seed: SEED,
-    numRuns: SCHEDULES_PER_FORMAT,
-  });
-});
+    await fc.assert(fc.asyncProperty(scheduleArbitrary, assertNoFrameIsLost), {
+      seed: SEED,
+      numRuns: SCHEDULES_PER_FORMAT,
+    });
+  },
+);
