@@ -37,8 +37,9 @@ export function createFakeBilling({ store = 'appStore' } = {}) {
   }
 
   /** Gives the store account a subscription. A new phone has not cached it until a restore. */
-  function grantPurchase({ planId = 'yearly', accountToken, isNewPhone = false }) {
-    const purchaseToken = createFakePurchaseToken({ planId, accountToken });
+  function grantPurchase({ planId = 'yearly', isNewPhone = false, ...order }) {
+    const { accountToken } = order;
+    const purchaseToken = createFakePurchaseToken({ planId, ...order });
     ownedPurchase = { store, purchaseToken, accountToken };
     isCached = !isNewPhone;
     return ownedPurchase;
@@ -55,8 +56,12 @@ export function createFakeBilling({ store = 'appStore' } = {}) {
     if (mode === 'failed') throw new Error('Fake store mode is failed');
     if (mode === 'pending') pendingOrder = { planId, accountToken };
     if (mode === 'cancelled' || mode === 'pending') return { outcome: mode, purchase: null };
-    if (ownedPurchase !== null) return { outcome: 'alreadyOwned', purchase: null };
-    return { outcome: 'purchased', purchase: grantPurchase({ planId, accountToken }) };
+    const previousPurchaseToken = ownedPurchase?.purchaseToken;
+    const isOwned =
+      ownedPurchase && parseFakePurchaseToken(previousPurchaseToken).planId === planId;
+    if (isOwned || (ownedPurchase && !isCached)) return { outcome: 'alreadyOwned', purchase: null };
+    const order = { planId, accountToken, previousPurchaseToken };
+    return { outcome: 'purchased', purchase: grantPurchase(order) };
   }
 
   async function getEntitlement() {

@@ -8,7 +8,7 @@ export function createFakeStoreClient(firestore) {
   async function getPurchase(purchaseToken) {
     const purchase = parseFakePurchaseToken(purchaseToken);
     if (purchase === null) return null;
-    const { planId, accountToken, purchasedAtMs, expiresAt } = purchase;
+    const { planId, accountToken, purchasedAtMs, expiresAt, previousPurchaseToken } = purchase;
     const account = (await firestore.doc(getFakeStorePath(accountToken)).get()).data() ?? {};
     if (account.isUnavailable) throw createStoreError('Fake store', 'isUnavailable is true');
 
@@ -20,7 +20,7 @@ export function createFakeStoreClient(firestore) {
       status,
       expiresAt: isRunning ? expiresAt : new Date(account.changedAtMs).toISOString(),
       accountToken,
-      previousPurchaseToken: null,
+      previousPurchaseToken,
       needsAcknowledgement: false,
     };
   }

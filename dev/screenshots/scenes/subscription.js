@@ -96,12 +96,14 @@ export const scenes = {
   },
 
   async plan(tools) {
-    const { signIn, navigate, runDevControl, captureWhenShown } = addSteps(tools);
+    const { signIn, navigate, press, runDevControl, captureWhenShown } = addSteps(tools);
     await signIn({ profile: { freeSecondsUsed: 3_120 } });
     await navigate('/settings/plan');
     await captureWhenShown('plan-free', '68 free minutes left');
     await runDevControl('Recover the payment');
     await captureWhenShown('plan-plus', 'Renews');
+    await press(/^Switch to monthly/);
+    await captureWhenShown('plan-switched', 'Your plan has changed');
     await runDevControl('Cancel Plus');
     await captureWhenShown('plan-cancelled', 'Won’t renew');
     await runDevControl('Enter the grace period');
@@ -109,5 +111,18 @@ export const scenes = {
     await runDevControl('Reach the free limit');
     await runDevControl('Expire Plus');
     await captureWhenShown('plan-ended', 'Plus ended');
+  },
+
+  async paused({ capture, navigate, page, signIn }) {
+    const subscription = {
+      store: 'playStore',
+      planId: 'monthly',
+      status: 'paused',
+      expiresAt: null,
+    };
+    await signIn({ profile: { ...SPENT.profile, subscription } });
+    await navigate('/paywall');
+    await page.getByText('Resume Plus in Google Play').waitFor();
+    await capture('paused-on-play');
   },
 };

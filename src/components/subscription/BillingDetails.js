@@ -4,12 +4,13 @@ import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { usePlan } from '../../hooks/usePlan.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Icon, ListGroup, ListRow, SectionHeader } from '../ui/index.js';
+import { PlanSwitch } from './PlanSwitch.js';
 import { useStoreName } from './useStoreName.js';
 
-/** The period and date of a store subscription, and the link to manage it there. */
+/** The period and date of a store subscription, and the ways to manage and change it. */
 export function BillingDetails() {
   const { t } = useTranslation();
-  const { subscription } = useServices();
+  const { subscription, billing } = useServices();
   const { formatDate } = useDateFormat();
   const { isPlus, status, planId, store, expiresAt } = usePlan();
   const storeName = useStoreName(store);
@@ -44,6 +45,7 @@ export function BillingDetails() {
           onPress={openStoreSettings}
         />
       </ListGroup>
+      {status === 'active' && store === billing.store && <PlanSwitch currentPlanId={planId} />}
     </>
   );
 }

@@ -14,13 +14,16 @@ const NOTICES = {
   ownedByAnotherAccount: { tone: 'warning', icon: 'person-circle-outline' },
   nothingToRestore: { tone: 'info', icon: 'information-circle-outline' },
   restoreFailed: { tone: 'warning', icon: 'alert-circle-outline' },
+  switched: { tone: 'info', icon: 'checkmark-circle-outline' },
+  switchPending: { tone: 'info', icon: 'calendar-outline' },
+  otherStoreAccount: { tone: 'warning', icon: 'person-circle-outline' },
 };
 
 export function hasCheckoutNotice(status) {
   return status in NOTICES;
 }
 
-/** How the last purchase or restore ended, when it did not end in Plus. */
+/** How the last change of plan ended, or the last purchase or restore that did not end in Plus. */
 export function CheckoutNotice({ status }) {
   const { t } = useTranslation();
   const store = useStoreName();

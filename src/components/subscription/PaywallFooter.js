@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction.js';
+import { usePlan } from '../../hooks/usePlan.js';
 import { useServices } from '../../hooks/useServices.js';
 import { isCheckoutBusy } from '../../services/subscription/createCheckout.js';
 import { SPACING } from '../../theme/metrics.js';
@@ -9,10 +11,17 @@ import { useStoreName } from './useStoreName.js';
 
 function MainButton({ offersStatus, status, offer }) {
   const { t } = useTranslation();
-  const { checkout } = useServices();
-  const store = useStoreName();
+  const { checkout, subscription } = useServices();
+  const { isSuspendedOnPlay } = usePlan();
+  const store = useStoreName(isSuspendedOnPlay ? 'playStore' : null);
+  const [openStoreSettings] = useAction(subscription.openStoreSettings);
   if (isCheckoutBusy(status)) {
     return <Button isLoading label={t(`subscription.paywall.busy.${status}`, { store })} />;
+  }
+  if (isSuspendedOnPlay) {
+    return (
+      <Button label={t('subscription.paywall.resume', { store })} onPress={openStoreSettings} />
+    );
   }
   if (offersStatus === 'loading') {
     return <Button isDisabled label={t('subscription.paywall.busy.loading')} />;

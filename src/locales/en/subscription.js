@@ -47,6 +47,7 @@ export const subscription = {
       yearly: 'Subscribe for {{price}} a year',
       monthly: 'Subscribe for {{price}} a month',
     },
+    resume: 'Resume Plus in {{store}}',
     renewalTerms:
       'Renews automatically until you cancel it in your subscription settings in {{store}}.',
     terms: 'Terms',
@@ -105,6 +106,18 @@ export const subscription = {
         title: 'We couldn’t check your subscription',
         message: 'You haven’t been charged. Tap Restore to try again.',
       },
+      switched: {
+        title: 'Your plan has changed',
+        message: 'The time you already paid for still counts.',
+      },
+      switchPending: {
+        title: 'Your new plan is on its way',
+        message: 'You keep Plus in the meantime. You can see when it starts in {{store}}.',
+      },
+      otherStoreAccount: {
+        title: 'Plus was bought with another store account',
+        message: 'Sign in to {{store}} with that account, then try again.',
+      },
     },
   },
   outcomes: {
@@ -155,6 +168,8 @@ export const subscription = {
     renews: 'Renews',
     ends: 'Ends',
     wontRenew: 'Won’t renew',
+    switchTo: { yearly: 'Switch to yearly', monthly: 'Switch to monthly' },
+    prices: { yearly: '{{price}} a year', monthly: '{{price}} a month' },
     manage: 'Manage in {{store}}',
     manageHint: 'Cancel or change how you pay',
   },

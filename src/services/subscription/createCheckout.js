@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { REQUEST_TIMEOUT_MS } from '../../utils/RequestError.js';
+import { createStoreTimeouts } from './createStoreTimeouts.js';
 import { buildOffers } from './planOffers.js';
 
 const BUSY_STATUSES = ['purchasing', 'restoring', 'verifying'];
@@ -14,27 +14,13 @@ export function isCheckoutBusy(status) {
  * - `offersStatus`: `loading`, `ready`, `offline` or `unavailable`, and `offers` when ready.
  * - `status`: `idle`; one of BUSY_STATUSES; `subscribed`, `alreadyOwned` or `restored` on success;
  *   otherwise `offline`, `cancelled`, `failed`, `stalled`, `awaitingApproval`, `unverified`,
- *   `notConfirmed`, `ownedByAnotherAccount`, `nothingToRestore` or `restoreFailed`.
+ *   `notConfirmed`, `ownedByAnotherAccount`, `nothingToRestore` or `restoreFailed`. A change of plan
+ *   can also end in `switched`, `switchPending` or `otherStoreAccount`.
  */
 export function createCheckout({ billing, subscription, getProfile, network, logger }) {
   const store = createStore(() => ({ offersStatus: 'loading', offers: [], status: 'idle' }));
-  const timers = new Set();
+  const { awaitStore, stop } = createStoreTimeouts();
   let attemptId = 0;
-
-  /**
-   * Calls `onTimeout` when the store is slow, and keeps waiting. The user may still be entering a
-   * card number, and a payment that completes late must count.
-   */
-  async function awaitStore(promise, onTimeout) {
-    const timer = setTimeout(onTimeout, REQUEST_TIMEOUT_MS);
-    timers.add(timer);
-    try {
-      return await promise;
-    } finally {
-      clearTimeout(timer);
-      timers.delete(timer);
-    }
-  }
 
   function failLoading() {
     if (store.getState().offersStatus === 'loading')
@@ -89,12 +75,16 @@ export function createCheckout({ billing, subscription, getProfile, network, log
     return statuses[verdict] ?? verdict;
   }
 
+  function openStoreSheet({ askStore, setStatus }, planId) {
+    setStatus('purchasing');
+    return askStore(billing.purchase(planId, { accountToken: getProfile().billingAccountToken }));
+  }
+
   async function purchasePlan(attempt, planId) {
-    const { askStore, setStatus } = attempt;
+    const { askStore } = attempt;
     const ownedStatuses = { verified: 'alreadyOwned', unverified: 'restoreFailed' };
 
-    // Buying the other plan would bill twice on Google Play, and on the App Store would move the
-    // subscription away from the account that holds it.
+    // Buying the other plan would take the subscription away from the account that holds it.
     const entitlement = await askStore(billing.getEntitlement());
     const ownedStatus = await verifyEntitlement(attempt, entitlement, {
       ...ownedStatuses,
@@ -104,9 +94,7 @@ export function createCheckout({ billing, subscription, getProfile, network, log
     // The user has been told to try again, so the store's sheet must not open by itself later.
     if (attempt.hasStalled) return 'idle';
 
-    setStatus('purchasing');
-    const accountToken = getProfile().billingAccountToken;
-    const { outcome, purchase } = await askStore(billing.purchase(planId, { accountToken }));
+    const { outcome, purchase } = await openStoreSheet(attempt, planId);
     if (outcome === 'cancelled') return 'cancelled';
     if (outcome === 'pending') return 'awaitingApproval';
     if (outcome === 'alreadyOwned') {
@@ -120,6 +108,29 @@ export function createCheckout({ billing, subscription, getProfile, network, log
     setStatus('verifying');
     const verdict = await subscription.verifyNewPurchase(purchase);
     return { verified: 'subscribed', notFound: 'notConfirmed' }[verdict] ?? verdict;
+  }
+
+  /** The store replaces the subscription of its own account, which must be this user's. */
+  async function replacePlan(attempt, planId) {
+    const { askStore } = attempt;
+    const ownedStatus = await verifyEntitlement(attempt, await askStore(billing.getEntitlement()), {
+      unverified: 'failed',
+      notFound: 'otherStoreAccount',
+      ownedByAnotherAccount: 'otherStoreAccount',
+    });
+    if (ownedStatus !== 'verified') return ownedStatus;
+    if (attempt.hasStalled) return 'idle';
+
+    const { outcome, purchase } = await openStoreSheet(attempt, planId);
+    if (outcome === 'cancelled') return 'cancelled';
+    if (outcome === 'purchased') await confirmPayment(attempt, purchase);
+    // The App Store can defer the change until the current period ends.
+    return getProfile().subscription.planId === planId ? 'switched' : 'switchPending';
+  }
+
+  function switchPlan(planId) {
+    const statuses = { busyStatus: 'purchasing', failureStatus: 'failed' };
+    return runAttempt(statuses, (attempt) => replacePlan(attempt, planId));
   }
 
   function purchase(planId) {
@@ -150,9 +161,5 @@ export function createCheckout({ billing, subscription, getProfile, network, log
     if (!isCheckoutBusy(store.getState().status)) store.setState({ status: 'idle' });
   }
 
-  function stop() {
-    timers.forEach(clearTimeout);
-  }
-
-  return { store, loadOffers, purchase, restore, retryVerification, clearStatus, stop };
+  return { store, loadOffers, purchase, switchPlan, restore, retryVerification, clearStatus, stop };
 }

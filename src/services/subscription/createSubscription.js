@@ -112,7 +112,8 @@ export async function createSubscription(dependencies) {
   async function refreshLapsedPlan() {
     const { plan, subscription } = getProfile();
     const hasLapsed = plan === 'plus' && subscription?.expiresAt <= clock.now().toISOString();
-    if (hasLapsed || getPlan().hasPaymentProblem) await refreshPlan();
+    const { hasPaymentProblem, isSuspendedOnPlay } = getPlan();
+    if (hasLapsed || hasPaymentProblem || isSuspendedOnPlay) await refreshPlan();
   }
 
   /** The two checks are independent, so a store that never answers does not block the server's. */

@@ -1,7 +1,8 @@
 import { canStartRecording, getRemainingFreeSec } from 'afterword-functions/domain/allowance';
 import { isEntitled } from 'afterword-functions/domain/subscription';
 
-const RENEWING_STATUSES = ['active', 'gracePeriod', 'billingRetry', 'paused'];
+const SUSPENDED_STATUSES = ['billingRetry', 'paused'];
+const RENEWING_STATUSES = ['active', 'gracePeriod', ...SUSPENDED_STATUSES];
 const UNLOADED_PROFILE = { plan: 'free', planRenewsAt: null, freeSecondsUsed: 0 };
 
 /** Returns the subscription's status at `now`, or null for an account that never had one. */
@@ -33,6 +34,8 @@ export function summarizePlan({ profile: loadedProfile, pendingSec, hasUnverifie
     store: subscription?.store ?? null,
     expiresAt: subscription?.expiresAt ?? profile.planRenewsAt,
     isRenewing: RENEWING_STATUSES.includes(status),
+    // Google Play would sell a second subscription, and bill both once the first one resumes.
+    isSuspendedOnPlay: subscription?.store === 'playStore' && SUSPENDED_STATUSES.includes(status),
     hasPaymentProblem: status === 'gracePeriod' || status === 'billingRetry',
     remainingFreeMinutes: Math.ceil(getRemainingFreeSec(usage) / 60),
     canRecord: isUnverified || canStartRecording(usage),

@@ -12,6 +12,7 @@ import {
   stopPhones,
   waitForState,
 } from '../../support/phones.js';
+import { recordSession, waitForReady, waitForUpload } from '../../support/sessions.js';
 
 let phone;
 
@@ -44,13 +45,6 @@ async function runUntilTimeout(action) {
   await jest.advanceTimersByTimeAsync(30_000);
   jest.useRealTimers();
   return { completion };
-}
-
-async function recordOneMinute() {
-  const { recording, recorder } = phone.services;
-  await recording.begin({ appointmentId: null });
-  await recorder.recordFor(60);
-  return recording.finish();
 }
 
 describe('purchase', () => {
@@ -138,6 +132,43 @@ describe('purchase', () => {
   });
 });
 
+describe('switchPlan', () => {
+  test.each([
+    ['monthly', 'yearly'],
+    ['yearly', 'monthly'],
+  ])('%s is replaced by %s', async (currentPlanId, newPlanId) => {
+    await phone.services.checkout.purchase(currentPlanId);
+
+    await phone.services.checkout.switchPlan(newPlanId);
+
+    expect(getResult()).toEqual({ status: 'switched', plan: 'plus' });
+    expect(phone.services.getProfile().subscription.planId).toBe(newPlanId);
+  });
+
+  test('a change that the store defers keeps the current plan', async () => {
+    await phone.services.checkout.purchase('yearly');
+    const { purchase } = await phone.adapters.billing.getEntitlement();
+    jest
+      .spyOn(phone.adapters.billing, 'purchase')
+      .mockResolvedValue({ outcome: 'purchased', purchase });
+
+    await phone.services.checkout.switchPlan('monthly');
+
+    expect(getResult()).toEqual({ status: 'switchPending', plan: 'plus' });
+  });
+
+  test('another store account is not sold a second subscription', async () => {
+    await phone.services.checkout.purchase('monthly');
+    phone.adapters.billing.revokePurchase();
+    const purchaseSpy = jest.spyOn(phone.adapters.billing, 'purchase');
+
+    await phone.services.checkout.switchPlan('yearly');
+
+    expect(getResult().status).toBe('otherStoreAccount');
+    expect(purchaseSpy).not.toHaveBeenCalled();
+  });
+});
+
 describe('restore', () => {
   test('a purchase from another phone is restored', async () => {
     addPurchaseFromOtherPhone(getContext());
@@ -198,24 +229,33 @@ test('a recording made offline uses up the allowance before it is uploaded', asy
   await setFreeSecondsUsed(getContext(), 7_170);
   phone.adapters.network.setOnline(false);
 
-  await recordOneMinute();
+  await recordSession(phone, 60);
 
   expect(phone.services.subscription.getPlan().canRecord).toBe(false);
 });
 
+async function recordRefusedSession() {
+  const sessionId = await recordSession(phone, 60);
+  await waitForUpload(phone, sessionId, (upload) => upload.refusedProfileRevision !== null);
+  return sessionId;
+}
+
 test('a refused recording is processed after an upgrade', async () => {
-  const { uploads, records, checkout } = phone.services;
-  const sessionId = await recordOneMinute();
-  await waitForState(
-    uploads.store,
-    () => uploads.getState(sessionId).refusedProfileRevision !== null,
-  );
+  const sessionId = await recordRefusedSession();
 
-  await checkout.purchase('yearly');
+  await phone.services.checkout.purchase('yearly');
 
-  await waitForState(
-    records.getStore('sessions'),
-    () => records.getLoaded('sessions', sessionId).status === 'ready',
-  );
+  await waitForReady(phone, sessionId);
   expect(phone.services.getProfile().freeSecondsUsed).toBe(7_200);
+});
+
+test('a recording made while a payment is unverified is processed after the next launch', async () => {
+  await setStoreOutage(getContext(), true);
+  await phone.services.checkout.purchase('yearly');
+  const sessionId = await recordRefusedSession();
+  await setStoreOutage(getContext(), false);
+
+  await phone.restart();
+
+  expect(await waitForReady(phone, sessionId)).toMatchObject({ status: 'ready', freeSec: 0 });
 });

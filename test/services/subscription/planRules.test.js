@@ -47,6 +47,17 @@ describe('summarizePlan', () => {
     },
   );
 
+  test.each([
+    ['playStore', 'billingRetry', true],
+    ['playStore', 'paused', true],
+    ['playStore', 'expired', false],
+    ['appStore', 'billingRetry', false],
+  ])('a %s subscription in %s gives isSuspendedOnPlay %s', (store, status, expected) => {
+    const subscription = { store, status, expiresAt: YESTERDAY };
+
+    expect(summarize({ subscription }).isSuspendedOnPlay).toBe(expected);
+  });
+
   test('free time that was left before subscribing is still there after Plus ends', () => {
     const subscription = { status: 'expired', expiresAt: YESTERDAY };
 
