@@ -6,4 +6,17 @@ export const scenes = {
     await navigate('/unknown');
     await capture('not-found');
   },
+
+  /** The screen throws on purpose, so this scene logs that error. */
+  async error({ page, capture, signIn, navigate }) {
+    await signIn();
+    await page.evaluate(() => {
+      afterword.services.recording.getRecordableSec = () => {
+        throw new Error('Scripted failure of the error scene');
+      };
+    });
+    await navigate('/record');
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await capture('error');
+  },
 };

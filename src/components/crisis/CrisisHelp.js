@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useServices } from '../../hooks/useServices.js';
 import {
   CRISIS_LINES,
@@ -23,20 +24,24 @@ import { CrisisLineCards } from './CrisisLineCards.js';
 
 const COUNTRIES = [...Object.keys(CRISIS_LINES), OTHER_COUNTRY];
 
-/** The crisis screen. It needs no network, account or route, so the lock screen can show it too. */
+/**
+ * The crisis screen. It needs no network, account or route, so the lock and error screens show it
+ * too. `preferences` is absent when the stored data could not be opened.
+ */
 export function CrisisHelp({ onClose }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const { preferences, locale, logger } = useServices();
-  const [chosenCountry, setChosenCountry] = useState(preferences.store.getState().crisisCountry);
+  const [chosenCountry, setChosenCountry] = useState(preferences?.store.getState().crisisCountry);
   const [isChoosing, setIsChoosing] = useState(false);
   const country = getCrisisCountry({ chosenCountry, regionCode: locale.getRegionCode() });
+  useBackButton(isChoosing ? () => setIsChoosing(false) : onClose);
 
   /** The numbers change at once, even if the choice cannot be saved. */
   function chooseCountry(crisisCountry) {
     setChosenCountry(crisisCountry);
     setIsChoosing(false);
-    preferences.update({ crisisCountry }).catch(logger.error);
+    preferences?.update({ crisisCountry }).catch(logger.error);
   }
 
   if (isChoosing) {

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../hooks/useServices.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { IconButton, Screen } from '../ui/index.js';
@@ -10,8 +10,8 @@ import { IconButton, Screen } from '../ui/index.js';
 export function StepScreen({ stepIndex, stepCount, onBack, ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { backButton } = useServices();
-  useEffect(() => onBack && backButton.intercept(onBack), [backButton, onBack]);
+  const router = useRouter();
+  useBackButton(useIsFocused() ? onBack : null);
 
   const header = (
     <View style={styles.header}>
@@ -34,7 +34,11 @@ export function StepScreen({ stepIndex, stepCount, onBack, ...props }) {
           />
         ))}
       </View>
-      <View style={styles.side} />
+      <IconButton
+        icon="help-buoy-outline"
+        label={t('common.crisisHelp')}
+        onPress={() => router.push('/crisis')}
+      />
     </View>
   );
   return <Screen header={header} {...props} />;

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSignInRequest } from '../../hooks/signIn/useSignInRequest.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
 import { FONTS } from '../../theme/metrics.js';
@@ -21,6 +22,7 @@ export function CodeForm({ email, onBack, onSignedIn }) {
   const { run, isRunning, failure } = useSignInRequest();
   const [code, setCode] = useState('');
   const [sendCount, setSendCount] = useState(1);
+  useBackButton(onBack);
 
   function submit(codeText) {
     run(async () => {

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useServices } from '../../hooks/useServices.js';
 import { getTimeZoneLabel, searchTimeZones } from '../../services/timeZones/timeZones.js';
 import {
@@ -33,6 +34,7 @@ export function TimeZonePicker({ value, onSelect, onBack }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const options = useOptions(query, value);
+  useBackButton(onBack);
   const header = (
     <>
       <ScreenHeader title={t('onboarding.timeZone.title')} onExit={onBack} />
