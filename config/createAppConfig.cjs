@@ -17,7 +17,8 @@ function createPlugins({ identifier, isDevelopmentBuild }) {
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    // The app is in English only, so a phone in a right-to-left language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     'expo-apple-authentication',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
