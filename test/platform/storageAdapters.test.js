@@ -17,7 +17,10 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   AESEncryptionKey: { import: jest.fn(async () => 'key') },
-  AESSealedData: { fromCombined: jest.fn(() => 'sealed') },
+  AESSealedData: {
+    fromCombined: jest.fn((bytes) => ({ combinedSize: bytes.length })),
+    fromParts: jest.fn(() => ({ combinedSize: 28 })),
+  },
   aesDecryptAsync: jest.fn(async () => new Uint8Array()),
 }));
 
@@ -44,13 +47,25 @@ test('a key stays readable while the phone is locked, and never leaves the phone
   });
 });
 
-test('decryption passes bytes, the only input that Android accepts', async () => {
+test('combined data is passed as bytes, the only form that Android accepts', async () => {
   const bytes = new Uint8Array([1, 2, 3]);
 
   await (await crypto.createCipher('00')).decrypt(bytes);
 
   expect(ExpoCrypto.AESSealedData.fromCombined).toHaveBeenCalledWith(bytes);
-  expect(ExpoCrypto.aesDecryptAsync).toHaveBeenCalledWith('sealed', 'key', { output: 'bytes' });
+  expect(ExpoCrypto.aesDecryptAsync).toHaveBeenCalledWith({ combinedSize: 3 }, 'key', {
+    output: 'bytes',
+  });
+});
+
+test('base64 is split after the 12 bytes of the nonce', async () => {
+  const nonce = btoa('n'.repeat(12));
+  const ciphertextWithTag = btoa('c'.repeat(17));
+  const cipher = await crypto.createCipher('00');
+
+  await cipher.decryptFromBase64(btoa('n'.repeat(12) + 'c'.repeat(17)));
+
+  expect(ExpoCrypto.AESSealedData.fromParts).toHaveBeenCalledWith(nonce, ciphertextWithTag, 16);
 });
 
 test('decryption removes the zeros that an older Android appends to the plaintext', async () => {

@@ -1,4 +1,3 @@
-import base64 from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 
 const FORMAT_VERSION = 1;
@@ -68,7 +67,7 @@ export function createLocalStore({ scope, keyValueStore, secretStore, crypto }) 
   async function decodeValue(cipher, name, storedText) {
     if (storedText === null) return null;
     try {
-      const bytes = await cipher.decrypt(base64.toByteArray(storedText));
+      const bytes = await cipher.decryptFromBase64(storedText);
       return JSON.parse(new TextDecoder().decode(bytes));
     } catch {
       reportLoss(name);
@@ -90,8 +89,8 @@ export function createLocalStore({ scope, keyValueStore, secretStore, crypto }) 
 
   async function set(name, value) {
     const cipher = await getCipher();
-    const bytes = await cipher.encrypt(new TextEncoder().encode(JSON.stringify(value)));
-    const storedText = base64.fromByteArray(bytes);
+    const bytes = new TextEncoder().encode(JSON.stringify(value));
+    const storedText = await cipher.encryptToBase64(bytes);
     if (storedText.length > MAX_VALUE_LENGTH) {
       throw new RangeError(
         `value ${name} must be at most ${MAX_VALUE_LENGTH} bytes, received ${storedText.length}`,
