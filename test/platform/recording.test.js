@@ -140,6 +140,23 @@ describe('recorder', () => {
     expect((await prepareCapture()).capture.getLevelDb()).toBe(-160);
   });
 
+  test.each([
+    [79, -20],
+    [80, -160],
+  ])('a second reading after %i ms is %i dB', async (elapsedMs, expectedDb) => {
+    const { capture, nativeRecorder } = await prepareCapture();
+    const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(0);
+    nativeRecorder.getStatus = () => ({ metering: -20 });
+    capture.getLevelDb();
+    nativeRecorder.getStatus = () => ({ metering: -160 });
+
+    nowSpy.mockReturnValue(elapsedMs);
+    const levelDb = capture.getLevelDb();
+    nowSpy.mockRestore();
+
+    expect(levelDb).toBe(expectedDb);
+  });
+
   test('only iOS switches from a headset to the built-in microphone', async () => {
     const { capture, nativeRecorder } = await prepareCapture();
 

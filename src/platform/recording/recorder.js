@@ -10,6 +10,7 @@ import {
 import { Platform } from 'react-native';
 
 const SILENT_LEVEL_DB = -160;
+const LEVEL_MAX_AGE_MS = 80;
 const BUILT_IN_INPUT_TYPE = 'MicrophoneBuiltIn';
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
@@ -55,6 +56,22 @@ async function selectBuiltInMicrophone(nativeRecorder) {
   if (input) nativeRecorder.setInput(input.uid);
 }
 
+/**
+ * Android reports the peak since the previous reading. The meter and the silence check both read
+ * it, and the later one would get silence, so they share a recent reading.
+ */
+function createLevelReader(nativeRecorder) {
+  let levelDb = SILENT_LEVEL_DB;
+  let readAtMs = -Infinity;
+  return function getLevelDb() {
+    if (performance.now() - readAtMs >= LEVEL_MAX_AGE_MS) {
+      levelDb = nativeRecorder.getStatus().metering ?? SILENT_LEVEL_DB;
+      readAtMs = performance.now();
+    }
+    return levelDb;
+  };
+}
+
 async function releaseRecorder(nativeRecorder) {
   nativeRecorder.release();
   await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
@@ -97,7 +114,7 @@ async function prepareCapture({ onEnd }) {
     start: (maxDurationSec) => nativeRecorder.record({ forDuration: maxDurationSec }),
     // `getStatus().isRecording` is cached on iOS and stays true after the system stops the recorder.
     isRecording: () => nativeRecorder.isRecording,
-    getLevelDb: () => nativeRecorder.getStatus().metering ?? SILENT_LEVEL_DB,
+    getLevelDb: createLevelReader(nativeRecorder),
     selectBuiltInMicrophone: () => selectBuiltInMicrophone(nativeRecorder),
     async stop() {
       subscription.remove();
