@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -47,9 +48,16 @@ function SheetHandle() {
 export function Sheet({ ref, onClose, isDismissible = true, children }) {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding(false);
+  const [containerHeight, setContainerHeight] = useState(null);
+  // When the keyboard shrinks the container, the library ignores a move to position 0 and leaves
+  // the sheet behind the keyboard. So the sheet always ends a little below the top.
+  const maxHeight = containerHeight ? containerHeight - insets.top - SPACING.sm : undefined;
   return (
     <KeyboardAvoidingView aria-modal behavior="padding" style={StyleSheet.absoluteFill}>
-      <View style={styles.container}>
+      <View
+        style={styles.container}
+        onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
+      >
         <BottomSheet
           ref={ref}
           // By default the sheet is one accessibility element, which hides its content.
@@ -60,7 +68,8 @@ export function Sheet({ ref, onClose, isDismissible = true, children }) {
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           enablePanDownToClose={isDismissible}
-          topInset={insets.top + SPACING.sm}
+          topInset={insets.top}
+          maxDynamicContentSize={maxHeight}
           onClose={onClose}
         >
           <BottomSheetScrollView
