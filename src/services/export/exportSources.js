@@ -1,6 +1,7 @@
 /**
  * A source reads one collection, or `transcripts`, with `await readPages(collection, onPage)`.
  * It holds one page at a time, and waits for `onPage(records)` before it reads the next.
+ * `readSegments(sessionId)` resolves to the segments of one transcript, or null.
  */
 
 const PHONE_PAGE_SIZE = 500;
@@ -10,7 +11,7 @@ export function createPhoneSource({ records, transcripts }) {
   async function readTranscripts(onPage) {
     for (const id of transcripts.store.getState().cachedIds) {
       const segments = await transcripts.getCached(id);
-      if (segments !== null) await onPage([{ id, segments }]);
+      if (segments !== null && !records.isDeleted('sessions', id)) await onPage([{ id, segments }]);
     }
   }
 
@@ -22,11 +23,11 @@ export function createPhoneSource({ records, transcripts }) {
     }
   }
 
-  return { readPages };
+  return { readPages, readSegments: transcripts.getCached };
 }
 
 /** Reads the account through `exportData`, with this phone's unsent changes applied on top. */
-export function createServerSource({ api, records, outbox }) {
+export function createServerSource({ api, records, outbox, transcripts }) {
   async function fetchPages(collection, onPage) {
     let cursor = null;
     do {
@@ -48,8 +49,14 @@ export function createServerSource({ api, records, outbox }) {
     ]);
   }
 
+  function readTranscripts(onPage) {
+    return fetchPages('transcripts', (page) =>
+      onPage(page.filter(({ id }) => !records.isDeleted('sessions', id))),
+    );
+  }
+
   async function readPages(collection, onPage) {
-    if (collection === 'transcripts') return fetchPages(collection, onPage);
+    if (collection === 'transcripts') return readTranscripts(onPage);
     const unsentIds = await getUnsentIds(collection);
     const getLocalRecord = (id) => records.getLoaded(collection, id);
 
@@ -71,5 +78,5 @@ export function createServerSource({ api, records, outbox }) {
     await onPage([...unsentIds].map(getLocalRecord).filter(Boolean));
   }
 
-  return { readPages };
+  return { readPages, readSegments: transcripts.get };
 }

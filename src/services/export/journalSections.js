@@ -3,20 +3,8 @@ import { createExcerpt } from '../../utils/excerpt.js';
 import { formatDuration, formatOffset } from '../../utils/formatting.js';
 import { findGeneralPrompt } from '../prompts/generalPrompts.js';
 import { getSourceText } from '../recaps/sourceText.js';
+import { indexByField, sortByField } from './fieldIndex.js';
 import { renderLink, renderText } from './journalHtml.js';
-
-function sortByField(rows, field) {
-  return [...rows].sort((a, b) => (a[field] < b[field] ? -1 : Number(a[field] > b[field])));
-}
-
-function groupByField(rows, field) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[field])) groups.set(row[field], []);
-    groups.get(row[field]).push(row);
-  }
-  return groups;
-}
 
 function renderDetails(...details) {
   return renderText('small', details.filter(Boolean).join(' · '));
@@ -28,11 +16,11 @@ function renderDetails(...details) {
  */
 export function listJournalSections({ records, sessionsById, draftRows, dates }) {
   const getRows = (collection) => records.getStore(collection).getState().records;
-  const momentsBySessionId = groupByField(getRows('keyMoments'), 'sessionId');
-  const mentionsBySourceId = groupByField(getRows('topicMentions'), 'sourceId');
+  const findMoments = indexByField(getRows('keyMoments'), 'sessionId');
+  const findMentions = indexByField(getRows('topicMentions'), 'sourceId');
 
   function listTopics(sourceId) {
-    return (mentionsBySourceId.get(sourceId) ?? [])
+    return findMentions(sourceId)
       .map(({ topicId }) => records.getLoaded('topics', topicId)?.name)
       .filter(Boolean)
       .join(', ');
@@ -54,7 +42,7 @@ export function listJournalSections({ records, sessionsById, draftRows, dates })
       formatDuration(session.durationSec),
       listTopics(session.id),
     ),
-    ...sortByField(momentsBySessionId.get(session.id) ?? [], 'startSec').map(renderMoment),
+    ...sortByField(findMoments(session.id), 'startSec').map(renderMoment),
     renderLink(transcriptPath, i18n.t('privacy.journal.transcript')),
     renderLink(audioPath, i18n.t('privacy.journal.audio')),
   ];

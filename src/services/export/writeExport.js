@@ -7,12 +7,12 @@ import { createPhoneSource, createServerSource } from './exportSources.js';
 import { listJournalSections } from './journalSections.js';
 import { writeAudio } from './writeAudio.js';
 import { writeJournal } from './writeJournal.js';
-import { writeCollection, writeTranscripts } from './writeRecords.js';
+import { writeCollection, writeTranscriptTexts } from './writeRecords.js';
 
 const FORMAT_VERSION = 1;
 
 /** The approximate cost of each kind of item, which keeps the progress bar even. */
-const COSTS = { record: 1, transcript: 100, chunk: 200 };
+const COSTS = { record: 1, transcript: 50, chunk: 200 };
 
 function sum(numbers) {
   return numbers.reduce((total, number) => total + number, 0);
@@ -63,7 +63,8 @@ export async function writeExport(dependencies, { path, isPhoneOnly, includesAud
   const getReporter = createProgressReporter({
     totalCounts: {
       record: sum(recordLists.map((rows) => rows.length)),
-      transcript: sessionsById.size,
+      // Once as JSON and once as text.
+      transcript: 2 * sessionsById.size,
       chunk: sum(recordings.map(({ chunkCount }) => chunkCount)),
     },
     onProgress,
@@ -77,13 +78,14 @@ export async function writeExport(dependencies, { path, isPhoneOnly, includesAud
     counts[collection] = await writeCollection({ archive, source, collection, onRecords });
   }
   archive.addText('data/drafts.json', JSON.stringify(draftRows));
-  counts.transcripts = await writeTranscripts({
+  const onTranscripts = getReporter('transcript');
+  counts.transcripts = await writeCollection({
     archive,
     source,
-    sessionsById,
-    dates,
-    onRecords: getReporter('transcript'),
+    collection: 'transcripts',
+    onRecords: onTranscripts,
   });
+  await writeTranscriptTexts({ archive, source, sessionsById, dates, onSession: onTranscripts });
   const unreadableChunkCount = await writeRecordings(dependencies, {
     archive,
     recordings,

@@ -22,28 +22,19 @@ export async function writeCollection({ archive, source, collection, onRecords }
   return recordCount;
 }
 
-/**
- * Writes each transcript as JSON and as plain text, and sets `transcriptPath` on its session's
- * description. A session that was deleted on this phone has none. Resolves to the count.
- */
-export async function writeTranscripts({ archive, source, sessionsById, dates, onRecords }) {
-  let transcriptCount = 0;
-  await source.readPages('transcripts', (page) => {
-    for (const transcript of page.filter(({ id }) => sessionsById.has(id))) {
-      const description = sessionsById.get(transcript.id);
-      const { session, title, fileName } = description;
-      const lines = transcript.segments.map(
-        ({ startSec, text }) => `[${formatOffset(startSec)}] ${text}`,
-      );
+/** Writes each transcript as plain text, and sets `transcriptPath` on its session's description. */
+export async function writeTranscriptTexts({ archive, source, sessionsById, dates, onSession }) {
+  for (const description of sessionsById.values()) {
+    const { session, title, fileName } = description;
+    const segments = session.status === 'ready' ? await source.readSegments(session.id) : null;
+    if (segments !== null) {
+      const lines = segments.map(({ startSec, text }) => `[${formatOffset(startSec)}] ${text}`);
       description.transcriptPath = `transcripts/${fileName}.txt`;
-      archive.addText(`data/transcripts/${fileName}.json`, serializeRecord(transcript));
       archive.addText(
         description.transcriptPath,
         [title, dates.formatInstant(session.recordedAt), '', ...lines, ''].join('\n'),
       );
-      transcriptCount += 1;
     }
-    return onRecords(page.length);
-  });
-  return transcriptCount;
+    await onSession();
+  }
 }

@@ -1,5 +1,6 @@
 import { parseChunk } from 'afterword-functions/domain/audio/chunks';
 import { createDateFormatter } from '../../../src/services/export/createDateFormatter.js';
+import { indexByField } from '../../../src/services/export/fieldIndex.js';
 import { createUnreachableError } from '../../../src/utils/RequestError.js';
 import { readSharedArchive } from '../../support/exportArchive.js';
 import { launchPhoneWithJournal } from '../../support/journalPhone.js';
@@ -41,6 +42,7 @@ test('the archive holds a session as JSON, in the journal and as a text transcri
   expect(archive.readText('transcripts/2026-05-07-session-1.txt')).toContain(
     '[0:02] How has the week been?',
   );
+  expect(archive.readJson('data/transcripts.json')[0].segments).toHaveLength(2);
   expect(archive.readJson('manifest.json').isPhoneOnly).toBe(false);
 });
 
@@ -216,4 +218,15 @@ test.each([
   const dates = createDateFormatter({ timeZone: 'America/New_York', uses24HourClock: true });
 
   expect(dates.formatInstant(instant)).toBe(expected);
+});
+
+test.each([
+  ['a', 1],
+  ['b', 0],
+  ['c', 2],
+  ['d', 0],
+])('the index finds the key %s in %i rows', (key, expectedCount) => {
+  const findRows = indexByField([{ key: 'c' }, { key: 'a' }, { key: 'c' }], 'key');
+
+  expect(findRows(key)).toEqual(Array(expectedCount).fill({ key }));
 });
