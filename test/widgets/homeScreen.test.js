@@ -153,11 +153,11 @@ function defineAndroidTests() {
     await homeScreen.showWeek(WEEK);
   });
 
-  test('each face links to its check-in', () => {
+  test('a tap on each face opens its check-in', () => {
     expect(findValues(drawings.CheckIn.light.children, 'uri')).toEqual(FACE_URLS);
   });
 
-  test('the record widget links to Record', () => {
+  test('a tap on the record widget opens Record', () => {
     expect(drawings.RecordSession.light.props).toMatchObject({
       clickAction: 'OPEN_URI',
       clickActionData: { uri: 'afterword://record' },
