@@ -209,7 +209,7 @@ describe('the recap', () => {
     await press('Record');
 
     await press('Not recording today');
-    await typeText('Your reflection', 'We talked about my boss and the deadline at work.');
+    await typeText('Your reflection', 'We talked about my boss and my job at the office.');
     await press('Save');
     await screen.findByRole('button', { name: 'Work' });
     await navigate('/recap');

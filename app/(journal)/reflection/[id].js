@@ -21,16 +21,16 @@ export default function ReflectionScreen() {
   const [deletedReflection, setDeletedReflection] = useState(null);
   const reflection = storedReflection === null ? deletedReflection : storedReflection;
 
-  const [restore] = useAction(() => reflections.restore(reflection));
-  const [remove] = useAction(async () => {
+  const [restoreReflection] = useAction(() => reflections.restore(reflection));
+  const [removeReflection] = useAction(async () => {
     setDeletedReflection(reflection);
     await reflections.remove(id);
     goBack();
-    const action = { label: t('common.undo'), onPress: restore };
+    const action = { label: t('common.undo'), onPress: restoreReflection };
     showToast({ message: t('reflect.detail.deleted'), action });
   });
 
   if (reflection === undefined) return <LoadingScreen />;
   if (reflection === null) return <NotFoundScreen />;
-  return <ReflectionView reflection={reflection} onDelete={remove} />;
+  return <ReflectionView reflection={reflection} onDelete={removeReflection} />;
 }

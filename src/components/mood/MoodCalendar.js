@@ -10,6 +10,7 @@ import { CalendarHeader } from './CalendarHeader.js';
 import { SessionMark } from './SessionMark.js';
 
 const MIN_GRID_WIDTH = 7 * MIN_TARGET_SIZE;
+const LEGEND_TYPE = { maxScale: 1.5 };
 
 /** On a narrow phone the grid takes the card's padding, then its margin, to keep 44 pt days. */
 function getCardInsets(cardWidth) {
@@ -54,12 +55,12 @@ export function MoodCalendar({ month, entries, selectedFace, onChangeMonth }) {
         {sessionsByDate.size > 0 && (
           <View style={styles.legendItem}>
             <SessionMark />
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" typography={LEGEND_TYPE} color="textSecondary">
               {t('mood.calendar.sessionDay')}
             </Text>
           </View>
         )}
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" typography={LEGEND_TYPE} color="textSecondary" align="center">
           {t('mood.calendar.hint')}
         </Text>
       </View>

@@ -1,42 +1,20 @@
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCardWidth } from '../../hooks/mood/useCardWidth.js';
 import { useServices } from '../../hooks/useServices.js';
-import { RADIUS, SPACING } from '../../theme/metrics.js';
-import { useTheme } from '../../theme/ThemeProvider.js';
-import { Card, Text } from '../ui/index.js';
+import { SPACING } from '../../theme/metrics.js';
+import { Button, Card, Text } from '../ui/index.js';
 import { FaceCircles } from './FaceCircles.js';
+import { FaceLegend } from './FaceLegend.js';
 import { FaceRow } from './FaceRow.js';
 
 export const SUMMARY_CANVAS_HEIGHT = 244;
-const LEGEND_TYPE = { maxScale: 1.2 };
-
-function FaceCount({ face, count, isSelected }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.count, isSelected && { backgroundColor: colors.mood[face] }]}>
-      <Text
-        variant="bodyStrong"
-        typography={LEGEND_TYPE}
-        color={isSelected ? 'onPastel' : 'textPrimary'}
-      >
-        {count}
-      </Text>
-      <Text
-        variant="caption"
-        typography={LEGEND_TYPE}
-        color={isSelected ? 'onPastel' : 'textSecondary'}
-      >
-        {t(`common.faces.${face}`)}
-      </Text>
-    </View>
-  );
-}
 
 /** The sized faces of a period above their counts. Each face is a filter. */
 export function MoodSummaryCard({ period, faceCounts, selectedFace, onToggleFace }) {
   const { t } = useTranslation();
+  const router = useRouter();
   const { haptics } = useServices();
   const width = useCardWidth();
 
@@ -57,17 +35,19 @@ export function MoodSummaryCard({ period, faceCounts, selectedFace, onToggleFace
       {faceCounts.every(({ count }) => count === 0) && (
         <View style={styles.empty}>
           <FaceRow />
-          <Text variant="bodyStrong" color="textSecondary" align="center">
+          <Text variant="bodyStrong" typography={{ maxScale: 1.5 }} align="center">
             {t(`mood.history.emptyPeriod.${period}`)}
           </Text>
+          <Button
+            variant="muted"
+            isCompact
+            icon="add"
+            label={t('mood.checkIn.action')}
+            onPress={() => router.push('/check-in')}
+          />
         </View>
       )}
-      {/* The circles already speak these counts. */}
-      <View aria-hidden style={styles.legend}>
-        {faceCounts.map(({ face, count }) => (
-          <FaceCount key={face} face={face} count={count} isSelected={face === selectedFace} />
-        ))}
-      </View>
+      <FaceLegend faceCounts={faceCounts} selectedFace={selectedFace} onPress={toggleFace} />
     </Card>
   );
 }
@@ -80,9 +60,8 @@ const styles = StyleSheet.create({
     left: SPACING.lg,
     right: SPACING.lg,
     height: SUMMARY_CANVAS_HEIGHT,
+    alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  legend: { flexDirection: 'row' },
-  count: { flex: 1, alignItems: 'center', borderRadius: RADIUS.medium, paddingVertical: 6 },
 });

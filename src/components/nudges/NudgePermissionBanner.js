@@ -10,7 +10,7 @@ export function NudgePermissionBanner() {
   const { nudges, linking } = useServices();
   const { isBlocked, permission } = useNudgeStatus();
   const isDenied = permission === 'denied';
-  const [allow] = useAction(() =>
+  const [allowNotifications] = useAction(() =>
     isDenied ? linking.openSystemSettings() : nudges.requestPermission(),
   );
   if (!isBlocked) return null;
@@ -20,7 +20,7 @@ export function NudgePermissionBanner() {
       icon="notifications-off-outline"
       title={t('nudges.permission.title')}
       message={t(`nudges.permission.${permission}`)}
-      action={{ label, onPress: allow }}
+      action={{ label, onPress: allowNotifications }}
     />
   );
 }

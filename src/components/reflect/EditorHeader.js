@@ -16,7 +16,7 @@ export function EditorHeader({ editor }) {
   const { drafts, haptics } = useServices();
   const hasDraft = useStore(editor.store, (state) => state.hasDraft);
   const writeStatus = useStore(drafts.store, (state) => state.writeStatus);
-  const [save, isSaving] = useAction(async () => {
+  const [saveReflection, isSaving] = useAction(async () => {
     const reflection = await editor.save();
     haptics.play(reflection ? 'success' : 'warning');
     if (reflection === null) return;
@@ -41,7 +41,7 @@ export function EditorHeader({ editor }) {
         variant="solid"
         isCompact
         isDisabled={!hasDraft || isSaving}
-        onPress={save}
+        onPress={saveReflection}
         style={styles.save}
       />
     </View>

@@ -27,7 +27,10 @@ function EnabledSleepCard() {
   if (days === null && !hasFailed) return <SkeletonCard lineWidths={['24%']} blockHeight={160} />;
 
   const provider = t(`sleep.providers.${healthStore.provider}`);
-  const maxMinutes = Math.max(MIN_FULL_BAR_MINUTES, ...nights.map((n) => n.minutesAsleep ?? 0));
+  const maxMinutes = Math.max(
+    MIN_FULL_BAR_MINUTES,
+    ...nights.map((night) => night.minutesAsleep ?? 0),
+  );
   const hasNights = meanMinutes !== null;
   return (
     <Card style={styles.card}>
@@ -44,7 +47,7 @@ function EnabledSleepCard() {
         </View>
         <IconBadge icon="moon" pastel="lavender" />
       </View>
-      {hasNights && (
+      {(hasNights || !hasFailed) && (
         <View style={styles.chart}>
           {nights.map((night) => (
             <SleepBar key={night.date} night={night} maxMinutes={maxMinutes} />
@@ -53,7 +56,9 @@ function EnabledSleepCard() {
       )}
       {finding && <Text variant="label">{t(`sleep.card.findings.${finding}`)}</Text>}
       {!hasNights && !hasFailed && (
-        <Text color="textSecondary">{t('sleep.card.empty', { provider })}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('sleep.card.empty', { provider })}
+        </Text>
       )}
       {hasFailed && (
         <Banner

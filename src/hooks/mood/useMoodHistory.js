@@ -8,7 +8,8 @@ import { useToday } from '../useNow.js';
 export function useMoodHistory(entries) {
   const today = useToday();
   const [period, setPeriod] = useState(() => getDefaultPeriod({ entries, today }));
-  const [month, setMonth] = useState(today.slice(0, 7));
+  const [chosenMonth, setMonth] = useState(null);
+  const month = chosenMonth ?? today.slice(0, 7);
   const [pressedFace, setPressedFace] = useState(null);
 
   const periodEntries = useMemo(

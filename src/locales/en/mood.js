@@ -42,7 +42,7 @@ export const mood = {
     confirmDelete: { title: 'Delete this check-in?', message: 'Its note can’t be brought back.' },
     missing: {
       title: 'This check-in isn’t here',
-      message: 'It was deleted, or a newer one replaced it.',
+      message: 'It was deleted, or replaced by a newer check-in.',
     },
   },
   card: {

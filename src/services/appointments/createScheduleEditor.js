@@ -14,7 +14,7 @@ export function createScheduleEditor({ records, clock, getTimeZone, create }) {
     return findPreviousOccurrence(parameters)?.date ?? null;
   }
 
-  async function end(appointment) {
+  async function endSchedule(appointment) {
     const endDate = findLastDate(appointment);
     if (endDate === null) await records.remove('appointments', appointment.id);
     else await update(appointment.id, { endDate });
@@ -45,7 +45,7 @@ export function createScheduleEditor({ records, clock, getTimeZone, create }) {
     for (const moved of await listMovedOccurrences(id)) {
       await records.remove('appointments', moved.id);
     }
-    await end(await records.get('appointments', id));
+    await endSchedule(await records.get('appointments', id));
   }
 
   async function skipOccurrence({ appointmentId, date }) {

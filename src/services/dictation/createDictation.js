@@ -35,7 +35,7 @@ export function createDictation(dependencies) {
   let unsubscribers = [];
 
   /** Ends at once and keeps the text so far. */
-  function end(problem = null) {
+  function endDictation(problem = null) {
     const { status, transcript } = store.getState();
     if (status === 'idle') return;
     clearTimeout(timer);
@@ -57,12 +57,12 @@ export function createDictation(dependencies) {
   function handleRunEnd(errorCode) {
     const isShortRun = !run.hasResult && clock.getMonotonicMs() - run.startedAtMs < MIN_RUN_MS;
     run = null;
-    if (getStatus() === 'stopping') return end();
-    if (errorCode === 'unavailable' && isOnDevice) return end('onlineConsent');
-    if (errorCode !== null && errorCode !== 'failed') return end(errorCode);
+    if (getStatus() === 'stopping') return endDictation();
+    if (errorCode === 'unavailable' && isOnDevice) return endDictation('onlineConsent');
+    if (errorCode !== null && errorCode !== 'failed') return endDictation(errorCode);
 
     failureCount = errorCode === 'failed' || isShortRun ? failureCount + 1 : 0;
-    if (failureCount >= MAX_FAILURE_COUNT) return end('failed');
+    if (failureCount >= MAX_FAILURE_COUNT) return endDictation('failed');
     store.setState(({ transcript }) => ({ transcript: finalizeTranscript(transcript) }));
     if (failureCount === 0) startRun();
     else timer = setTimeout(startRun, RETRY_DELAY_MS);
@@ -78,13 +78,13 @@ export function createDictation(dependencies) {
     run = { ...controls, startedAtMs: clock.getMonotonicMs(), hasResult: false };
   }
 
-  async function listen() {
-    if (!speechRecognizer.isAvailable()) return end('unavailable');
+  async function startListening() {
+    if (!speechRecognizer.isAvailable()) return endDictation('unavailable');
     isOnDevice = !isOnlineAllowed;
-    if (isOnDevice && !speechRecognizer.supportsOnDevice()) return end('onlineConsent');
+    if (isOnDevice && !speechRecognizer.supportsOnDevice()) return endDictation('onlineConsent');
     const isGranted = await speechRecognizer.requestPermission({ isOnDevice });
     if (getStatus() !== 'starting') return;
-    if (!isGranted) return end('permission');
+    if (!isGranted) return endDictation('permission');
     failureCount = 0;
     startRun();
     keepAwake.setActive(true).catch(logger.error);
@@ -95,17 +95,17 @@ export function createDictation(dependencies) {
   async function begin() {
     if (getStatus() !== 'idle' || isRecordingOpen()) return;
     store.setState({ status: 'starting', transcript: EMPTY_TRANSCRIPT, problem: null });
-    await listen().catch((error) => {
+    await startListening().catch((error) => {
       logger.error(error);
-      end('failed');
+      endDictation('failed');
     });
   }
 
   /** Stops listening, and becomes idle once the last words have arrived. */
   function finish() {
-    if (getStatus() !== 'listening' || run === null) return end();
+    if (getStatus() !== 'listening' || run === null) return endDictation();
     store.setState({ status: 'stopping' });
-    timer = setTimeout(end, STOP_TIMEOUT_MS);
+    timer = setTimeout(endDictation, STOP_TIMEOUT_MS);
     run.stop();
   }
 
@@ -117,19 +117,19 @@ export function createDictation(dependencies) {
   }
 
   function cancel() {
-    end();
+    endDictation();
     store.setState({ transcript: EMPTY_TRANSCRIPT, problem: null });
   }
 
   function handleAppState(state) {
     // Android reports the background while its permission dialog is open.
-    if (state === 'background' && getStatus() !== 'starting') end();
+    if (state === 'background' && getStatus() !== 'starting') endDictation();
   }
 
   function start() {
     unsubscribers = [
       appState.subscribe(handleAppState),
-      recording.store.subscribe(() => isRecordingOpen() && end()),
+      recording.store.subscribe(() => isRecordingOpen() && endDictation()),
     ];
   }
 

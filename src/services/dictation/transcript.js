@@ -32,7 +32,9 @@ function normalizeWord(word) {
 }
 
 function startsWithWords(words, prefixWords) {
-  return prefixWords.every((word, i) => normalizeWord(word) === normalizeWord(words[i] ?? ''));
+  return prefixWords.every(
+    (word, index) => normalizeWord(word) === normalizeWord(words[index] ?? ''),
+  );
 }
 
 /** Whether `words` contain most of `interimText`, and so revise it. */

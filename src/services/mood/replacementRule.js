@@ -10,8 +10,8 @@ export function shiftInstant(instant, offsetMs) {
 }
 
 /** Orders entries from oldest to newest. The ID breaks a tie the same way on every phone. */
-export function compareEntries(a, b) {
-  const isEarlier = a.at === b.at ? a.id < b.id : a.at < b.at;
+export function compareEntries(first, second) {
+  const isEarlier = first.at === second.at ? first.id < second.id : first.at < second.at;
   return isEarlier ? -1 : 1;
 }
 

@@ -7,7 +7,7 @@ export function createReflections(dependencies) {
   const { records, drafts, clock } = dependencies;
   const { scheduleTagging, waitForTagging, start, stop } = createTagger(dependencies);
 
-  async function insert(fields) {
+  async function insertReflection(fields) {
     const reflection = await records.create('reflections', fields);
     scheduleTagging(reflection.id);
     return reflection;
@@ -16,7 +16,7 @@ export function createReflections(dependencies) {
   /** `fields` is `{ body, kind?, promptId?, appointmentId? }`. */
   function create(fields) {
     const now = clock.now().toISOString();
-    return insert({ ...fields, createdAt: now, updatedAt: now });
+    return insertReflection({ ...fields, createdAt: now, updatedAt: now });
   }
 
   /** `baseRecord` is the version that the user edited, so text from another phone is kept. */
@@ -36,7 +36,7 @@ export function createReflections(dependencies) {
 
   /** Undoes `remove`. The reflection keeps its date and gets a new ID. */
   function restore(reflection) {
-    return insert(pickOwnerFields('reflections', reflection));
+    return insertReflection(pickOwnerFields('reflections', reflection));
   }
 
   function setBringUp(id, isOn) {

@@ -6,7 +6,9 @@ const SHOWN_NIGHT_COUNT = 7;
 
 /** Returns `higher` or `lower` when mood clearly differed after above-average sleep, else null. */
 function compareMoodBySleep({ sleepDays, moodEntries }) {
-  const scoresByDate = new Map(getDailyScores(moodEntries).map((d) => [d.localDate, d.score]));
+  const scoresByDate = new Map(
+    getDailyScores(moodEntries).map(({ localDate, score }) => [localDate, score]),
+  );
   const days = sleepDays.filter((day) => scoresByDate.has(day.date));
   const meanMinutes = getMean(days.map((day) => day.minutesAsleep));
   const getScore = (day) => scoresByDate.get(day.date);

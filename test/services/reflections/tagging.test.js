@@ -1,6 +1,6 @@
 import { launchSignedInPhone, stopPhones } from '../../support/phones.js';
 
-const WORK_TEXT = 'My boss moved the deadline at work.';
+const WORK_TEXT = 'My boss praised my work at the office.';
 const SLEEP_TEXT = 'I could not sleep and the insomnia is back.';
 const MONEY_TEXT = 'The rent and my debt leave no money.';
 
