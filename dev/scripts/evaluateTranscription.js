@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { accessSync, readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { execa } from 'execa';
+import { parseManifest } from '../transcription/parseManifest.js';
 import { selectTranscriberName } from '../transcription/selectTranscriberName.js';
 import { countWordErrors, splitWords } from '../transcription/wordErrors.js';
 
@@ -14,11 +15,6 @@ const WORKER_PATH = fileURLToPath(new URL('../transcription/transcribeFiles.js',
 
 function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
-}
-
-function readManifest(directory) {
-  const lines = readFileSync(join(directory, 'manifest.jsonl'), 'utf8').trim().split('\n');
-  return lines.map((line) => JSON.parse(line));
 }
 
 /** `process.cpuUsage` omits child processes such as PocketSphinx, so the shell's `times` measures. */
@@ -35,8 +31,10 @@ async function transcribeAndMeasure(transcriberName, paths) {
 
 async function printEvaluation(directory, requestedName) {
   const name = await selectTranscriberName({ requestedName, fallbackName: 'pocketsphinx' });
-  const entries = readManifest(directory);
-  const paths = entries.map(({ file }) => join(directory, file));
+  const entries = parseManifest(readFileSync(join(directory, 'manifest.jsonl'), 'utf8'));
+  const paths = entries.map(({ file }) => resolve(directory, file));
+  // A missing file fails here, not after minutes of recognition.
+  paths.forEach((path) => accessSync(path));
   const { results, cpuSec } = await transcribeAndMeasure(name, paths);
 
   const references = entries.map(({ reference }) => splitWords(reference));

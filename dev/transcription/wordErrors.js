@@ -1,6 +1,7 @@
-/** Returns the words of `text` in lower case, without punctuation. */
+/** Returns the words of `text` in lower case and one Unicode form, without punctuation. */
 export function splitWords(text) {
-  return text.toLowerCase().match(/[\p{L}\p{N}']+/gu) ?? [];
+  const normalizedText = text.normalize('NFC').toLowerCase().replaceAll('’', "'");
+  return normalizedText.match(/[\p{L}\p{M}\p{N}]+(?:'\p{L}+)*/gu) ?? [];
 }
 
 /** Returns the least number of substitutions, insertions and deletions between two word lists. */

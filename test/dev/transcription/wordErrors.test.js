@@ -11,3 +11,11 @@ test.each([
     expect(countWordErrors(splitWords(reference), splitWords(recognized))).toBe(expected);
   },
 );
+
+test.each([
+  ['a typographic apostrophe', 'I don’t', ['i', "don't"]],
+  ['single quotation marks', "say 'no'", ['say', 'no']],
+  ['a decomposed accent', 'fiance\u0301e', ['fianc\u00e9e']],
+])('%s does not change a word', (_name, text, expectedWords) => {
+  expect(splitWords(text)).toEqual(expectedWords);
+});
