@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { HaloIcon, Icon, Text } from '../ui/index.js';
+
+/** On a shorter screen, the illustration would push the free minutes out of view. */
+const ILLUSTRATION_MIN_HEIGHT = 800;
 
 function Fact({ icon, text }) {
   return (
@@ -15,13 +18,15 @@ function Fact({ icon, text }) {
   );
 }
 
-/** How to ask the therapist, and where the audio goes. */
-export function ConsentGuide() {
+/** How to ask the therapist, and where the audio goes. `isCompact` makes room for a notice. */
+export function ConsentGuide({ isCompact }) {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const hasIllustration = !isCompact && !isLargeText && height >= ILLUSTRATION_MIN_HEIGHT;
   return (
     <View style={styles.guide}>
-      {!isLargeText && <HaloIcon icon="chatbubbles" />}
+      {hasIllustration && <HaloIcon icon="chatbubbles" />}
       <Text variant="title" align="center">
         {t('recording.consent.title')}
       </Text>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMicrophoneAction } from '../../hooks/recording/useMicrophoneAction.js';
+import { useRecordableSec } from '../../hooks/recording/useRecordableSec.js';
 import { useAction } from '../../hooks/useAction.js';
 import { usePlan } from '../../hooks/usePlan.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -13,12 +14,16 @@ import { CaptureFailure } from './CaptureFailure.js';
 import { ConsentGuide } from './ConsentGuide.js';
 import { LowStorageNotice } from './LowStorageNotice.js';
 
+/** A double session, with time to run over. */
+const LOW_STORAGE_SEC = 7_200;
+
 /** Asks for the therapist's consent, which is never remembered, and starts the recording. */
 export function ConsentView() {
   const { t } = useTranslation();
   const router = useRouter();
   const { recording, appointments } = useServices();
   const { canRecord } = usePlan();
+  const recordableSec = useRecordableSec();
   const [hasConsent, setHasConsent] = useState(false);
   const findAppointmentId = async () => (await appointments.findNearest())?.appointmentId ?? null;
   const begin = useMicrophoneAction(async () =>
@@ -31,9 +36,11 @@ export function ConsentView() {
   });
   if (!canRecord) return <Redirect href="/paywall?next=record" />;
 
+  const isStorageLow = recordableSec < LOW_STORAGE_SEC;
   const footer = (
     <>
-      {begin.failure ? <CaptureFailure failure={begin.failure} /> : <LowStorageNotice />}
+      {begin.failure && <CaptureFailure failure={begin.failure} />}
+      {!begin.failure && isStorageLow && <LowStorageNotice recordableSec={recordableSec} />}
       <CheckboxCard
         label={t('recording.consent.agreed')}
         isChecked={hasConsent}
@@ -61,7 +68,7 @@ export function ConsentView() {
       footer={footer}
       contentStyle={styles.content}
     >
-      <ConsentGuide />
+      <ConsentGuide isCompact={begin.failure !== null || isStorageLow} />
       <AllowanceCard />
     </Screen>
   );

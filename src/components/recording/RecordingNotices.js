@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useStorageAction } from '../../hooks/recording/useStorageAction.js';
 import { Banner } from '../ui/index.js';
 
+/** More would push the timer off the screen. */
+const MAX_NOTICE_COUNT = 2;
+
 /** Most urgent first. */
 const NOTICES = [
   { name: 'saveFailed', isAboutStorage: true, applies: (state) => state.hasSaveFailed },
@@ -36,7 +39,8 @@ const NOTICES = [
 export function RecordingNotices({ state }) {
   const { t } = useTranslation();
   const storageAction = useStorageAction();
-  return NOTICES.filter(({ applies }) => applies(state)).map((notice) => (
+  const notices = NOTICES.filter(({ applies }) => applies(state)).slice(0, MAX_NOTICE_COUNT);
+  return notices.map((notice) => (
     <Banner
       key={notice.name}
       icon={notice.icon}

@@ -39,6 +39,10 @@ function ResumableOffer() {
   const [finish, isFinishing] = useAction(async () => {
     router.push(`/session/${await recording.finish()}`);
   });
+  const [resume] = useAction(() => {
+    router.push('/record');
+    return recording.resume();
+  });
   return (
     <OfferCard
       title={t('recording.recovered.title')}
@@ -50,7 +54,7 @@ function ResumableOffer() {
       }}
       secondaryAction={{
         label: t('recording.recovered.continue'),
-        onPress: () => router.push('/record'),
+        onPress: resume,
       }}
     />
   );
