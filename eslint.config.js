@@ -28,7 +28,7 @@ const VIEW_CODE = {
   message: 'Services load in plain Node and must not import view code.',
 };
 const SERVER_CODE = {
-  regex: '^(firebase-admin|firebase-functions|node:)|^\\.\\./src/|^afterword-functions/src/',
+  regex: '^(firebase-admin|firebase-functions|node:)|^afterword-functions/src/',
   message: 'This module also runs on the phone and must not import server code.',
 };
 
@@ -56,7 +56,10 @@ export default defineConfig([
     },
   },
   restrictImports(['index.js', 'functions/**'], [DEV_CODE]),
-  restrictImports(['functions/domain/**'], [DEV_CODE, SERVER_CODE]),
+  restrictImports(
+    ['functions/domain/**'],
+    [DEV_CODE, SERVER_CODE, { ...SERVER_CODE, regex: '/src/' }],
+  ),
   restrictImports(['app/**', 'src/**'], APP_RESTRICTIONS),
   restrictImports(['src/services/**'], [...APP_RESTRICTIONS, VIEW_CODE]),
   restrictImports(['src/platform/**', 'src/widgets/**'], [DEV_CODE, HAPTICS_PACKAGE]),
