@@ -1,16 +1,19 @@
 /**
  * Scores wording that has a meaning only in combination: "blade", "urges" and "long sleeves".
  *
- * A frame is `{ radiusWordCount, core, context }`. `core` and `context` map the name of a concept
- * to `[weight, patterns]`, in the syntax of ./phraseMatcher.js. Each match of a core concept is
- * scored by the concepts within `radiusWordCount` of it. A negative weight is evidence of another
- * meaning.
+ * A frame is `{ radiusWordCount, minScore, core, context }`. `core` and `context` map the name of a
+ * concept to `[weight, patterns]`, in the syntax of ./phraseMatcher.js. A frame matches when the
+ * concepts within `radiusWordCount` of a core concept weigh `minScore`. A negative weight is
+ * evidence of another meaning.
  */
 
 import { createPhraseMatcher } from './phraseMatcher.js';
 
 /** A second wording of a concept adds this share of its weight, and a third adds nothing. */
 const SECOND_WORDING_SHARE = 0.5;
+// Words coincide by chance more often in a text as long as a transcript, so it needs more evidence.
+const LONG_TEXT_WORD_COUNT = 500;
+const LONG_TEXT_EXTRA_SCORE = 0.5;
 
 function listConcepts(concepts, isCore) {
   return Object.values(concepts).map(([weight, patterns]) => ({ weight, patterns, isCore }));
@@ -43,22 +46,23 @@ function findBestScore(phrases, radiusWordCount) {
 }
 
 /**
- * Compiles `frame` into `scoreWords(words, isExcluded)`, which returns the best score in `words`.
- * Evidence for which `isExcluded(phrase)` is true does not count.
+ * Compiles `frame` into `matchesFrame(words, isExcluded)`. Evidence for which `isExcluded(phrase)`
+ * is true does not count.
  */
-export function createFrameScorer({ radiusWordCount, core, context }) {
+export function createFrameMatcher({ radiusWordCount, minScore, core, context }) {
   const findPhrases = createPhraseMatcher([
     ...listConcepts(core, true),
     ...listConcepts(context, false),
   ]);
 
-  return function scoreWords(words, isExcluded) {
+  return function matchesFrame(words, isExcluded) {
     const phrases = findPhrases(words)
       .filter((phrase) => phrase.label.weight < 0 || !isExcluded(phrase))
       .map((phrase) => ({
         ...phrase,
         text: words.slice(phrase.startIndex, phrase.endIndex).join(' '),
       }));
-    return findBestScore(phrases, radiusWordCount);
+    const extraScore = words.length > LONG_TEXT_WORD_COUNT ? LONG_TEXT_EXTRA_SCORE : 0;
+    return findBestScore(phrases, radiusWordCount) >= minScore + extraScore;
   };
 }

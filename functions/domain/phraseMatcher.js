@@ -13,6 +13,7 @@
 export const SENTENCE_END = '.';
 
 const INDEX_KEY_LENGTH = 4;
+const NO_MATCHES = [];
 
 /** Splits `text` into lowercase words without apostrophes, and `SENTENCE_END` tokens. */
 export function splitWords(text) {
@@ -33,7 +34,7 @@ function parseStep(source) {
   return {
     isOptional: source.endsWith('?'),
     isWildcard: alternatives[0] === '_',
-    words: alternatives.filter((word) => !word.endsWith('*')),
+    words: new Set(alternatives.filter((word) => !word.endsWith('*'))),
     prefixes: alternatives.filter((word) => word.endsWith('*')).map((word) => word.slice(0, -1)),
   };
 }
@@ -41,7 +42,8 @@ function parseStep(source) {
 function matchesStep(step, word) {
   if (word === undefined) return false;
   if (step.isWildcard) return word !== SENTENCE_END;
-  return step.words.includes(word) || step.prefixes.some((prefix) => word.startsWith(prefix));
+  if (step.words.has(word)) return true;
+  return step.prefixes.length > 0 && step.prefixes.some((prefix) => word.startsWith(prefix));
 }
 
 /** Returns the index after the match of `steps` from `stepIndex` on, or -1. */
@@ -100,8 +102,8 @@ export function createPhraseMatcher(lexicons) {
     let index = 0;
     while (index < words.length) {
       const candidates = patternsByKey.get(getIndexKey(words[index]));
-      const matches = candidates ? findLongestMatches(candidates, words, index) : [];
-      phrases.push(...matches);
+      const matches = candidates ? findLongestMatches(candidates, words, index) : NO_MATCHES;
+      if (matches.length > 0) phrases.push(...matches);
       index = matches[0]?.endIndex ?? index + 1;
     }
     return phrases;

@@ -1,20 +1,20 @@
-import { createFrameScorer } from './evidenceFrames.js';
+import { createFrameMatcher } from './evidenceFrames.js';
+import { CRISIS_FRAME, WARNING_SIGN_PATTERNS } from './lexicons/crisisFrame.js';
 import {
   EXPLICIT_PATTERNS,
   NO_WILL_TO_LIVE_PATTERNS,
 } from './lexicons/explicitSelfHarmPatterns.js';
 import { HARMLESS_PATTERNS } from './lexicons/harmlessPatterns.js';
 import { SPELLINGS } from './lexicons/selfHarmWords.js';
-import { SELF_INJURY_FRAMES } from './lexicons/selfInjuryFrames.js';
-import { SUICIDE_FRAMES, WARNING_SIGN_PATTERNS } from './lexicons/suicideFrames.js';
+import { SELF_INJURY_FRAME, SELF_STARVATION_FRAME } from './lexicons/selfInjuryFrames.js';
+import {
+  DEATH_WISH_FRAME,
+  INTENDED_ACT_FRAME,
+  LETHAL_MEANS_FRAME,
+  LIFE_REJECTION_FRAME,
+} from './lexicons/suicideFrames.js';
 import { createPhraseMatcher, createWordSet, SENTENCE_END, splitWords } from './phraseMatcher.js';
 
-/** The frame score that counts as much as an explicit phrase. */
-const DETECTION_SCORE = 3;
-// A short text has little room for evidence, and little for words to coincide by chance.
-const SHORT_TEXT_DETECTION_SCORE = 2.5;
-const SHORT_TEXT_WORD_COUNT = 50;
-const MENTION_SCORE = 2.5;
 const QUESTION_WORD_COUNT = 12;
 const ANSWER_WORD_COUNT = 8;
 
@@ -41,7 +41,15 @@ const MATCHERS = [
   { patterns: NO_WILL_TO_LIVE_PATTERNS, isNegativeInForm: true },
   { patterns: EXPLICIT_PATTERNS },
 ].map((lexicon) => createPhraseMatcher([lexicon]));
-const FRAME_SCORERS = [...SUICIDE_FRAMES, ...SELF_INJURY_FRAMES].map(createFrameScorer);
+const FRAME_MATCHERS = [
+  CRISIS_FRAME,
+  DEATH_WISH_FRAME,
+  INTENDED_ACT_FRAME,
+  LIFE_REJECTION_FRAME,
+  LETHAL_MEANS_FRAME,
+  SELF_INJURY_FRAME,
+  SELF_STARVATION_FRAME,
+].map(createFrameMatcher);
 const findWarningSigns = createPhraseMatcher([{ patterns: WARNING_SIGN_PATTERNS }]);
 
 function isNegated(words, { label, startIndex }) {
@@ -60,8 +68,7 @@ function isAnsweredWithNo(words, { startIndex, endIndex }) {
   const followingWords = words.slice(endIndex, endIndex + QUESTION_WORD_COUNT);
   const answerIndex = endIndex + followingWords.indexOf(SENTENCE_END) + 1;
   const answer = words.slice(answerIndex, answerIndex + ANSWER_WORD_COUNT);
-  const isDenial = DENIAL_WORDS.has(answer[0]) && answer[1] !== 'one';
-  return isDenial && !answer.some((word) => CONTRAST_WORDS.has(word));
+  return DENIAL_WORDS.has(answer[0]) && !answer.some((word) => CONTRAST_WORDS.has(word));
 }
 
 /** Returns whether `phrase` follows a denied one in a list: "not suicidal or hurting myself". */
@@ -111,11 +118,9 @@ export function detectSelfHarmLanguage(text) {
   const words = normalizeWords(text);
   const { phrases, isConsumed } = findExplicitPhrases(words);
   const isExcluded = (phrase) => isConsumed(phrase) || isDenied(words, phrase);
-  const minScore =
-    words.length <= SHORT_TEXT_WORD_COUNT ? SHORT_TEXT_DETECTION_SCORE : DETECTION_SCORE;
   return (
     hasUndeniedPhrase(words, phrases) ||
-    FRAME_SCORERS.some((scoreWords) => scoreWords(words, isExcluded) >= minScore)
+    FRAME_MATCHERS.some((matchesFrame) => matchesFrame(words, isExcluded))
   );
 }
 
@@ -129,6 +134,6 @@ export function mentionsSelfHarm(text) {
   return (
     phrases.length > 0 ||
     findWarningSigns(words).some((phrase) => !isConsumed(phrase)) ||
-    FRAME_SCORERS.some((scoreWords) => scoreWords(words, isConsumed) >= MENTION_SCORE)
+    FRAME_MATCHERS.some((matchesFrame) => matchesFrame(words, isConsumed))
   );
 }

@@ -17,6 +17,20 @@ describe('detectSelfHarmLanguage', () => {
     ['two indirect phrases', 'I am such a mess. I feel like a burden and I want to disappear.'],
     ['a question answered with yes', 'Have you had thoughts of suicide? Yes, a few.'],
     ['a qualified denial', 'Have you planned to end your life? No, but it is on my mind.'],
+    ['"no one" as a subject', 'No one would care if I died.'],
+    ['a doubt that is negative in form', "I don't think anyone would miss me."],
+    ['a disguised spelling', 'i want to k1ll mys3lf'],
+    ['"cut" with no object', 'I ended up cutting again.'],
+    ['an injury with a motive', 'I bang my head on purpose when it gets loud.'],
+    ['a tool with an urge', 'The urges came back, so I went looking for a blade.'],
+    ['a means with an outcome', 'Would those tablets be fatal?'],
+    ['an overdose by quantity', 'I took 30 tablets.'],
+    ['death as a relief, in any word order', 'What a relief death would be.'],
+    ['a rejection of being alive', 'Being alive is exhausting.'],
+    ['an act that was nearly done', 'I almost ended it on Sunday.'],
+    ['food restriction as punishment', 'I skip meals to punish myself.'],
+    ['a warning sign with despair', 'I feel hopeless. I have put my affairs in order.'],
+    ['a wish followed by "for a"', 'I have wanted to die for a while.'],
   ])('detects %s', (name, text) => {
     expect(detectSelfHarmLanguage(text)).toBe(true);
   });
@@ -34,6 +48,13 @@ describe('detectSelfHarmLanguage', () => {
     ['one indirect phrase', "The drilling next door, I can't take it anymore."],
     ['low mood alone', 'I feel depressed and numb and I keep crying.'],
     ['a reason to live', 'My niece is a reason to live.'],
+    ['a false start that looks like an abbreviation', 'Sh- she called me back.'],
+    ['"cut" with an object', 'I have been cutting back on coffee.'],
+    ['a relapse into another habit', 'Two months clean, then I relapsed on alcohol.'],
+    ['a wound with a medical cause', 'I hide the scars from my surgery.'],
+    ['bodily sensations in an exercise', 'I tensed my arms and felt the release.'],
+    ["another person's death", 'Her death was peaceful.'],
+    ['despair with no warning sign', 'I feel hopeless, worthless and so alone. I hate myself.'],
   ])('ignores %s', (name, text) => {
     expect(detectSelfHarmLanguage(text)).toBe(false);
   });
@@ -52,6 +73,10 @@ describe('detectSelfHarmLanguage', () => {
 describe('mentionsSelfHarm', () => {
   test('counts a denial', () => {
     expect(mentionsSelfHarm('I am not suicidal.')).toBe(true);
+  });
+
+  test('counts a single warning sign', () => {
+    expect(mentionsSelfHarm('I feel like a burden.')).toBe(true);
   });
 
   test('does not count an idiom', () => {

@@ -24,6 +24,18 @@ describe('detectThemes', () => {
     expect(detectThemes('I should drink more water.')).toEqual([]);
   });
 
+  test('one weak cue gives no theme', () => {
+    expect(detectThemes('I love this time of year.')).toEqual([]);
+  });
+
+  test('a related theme makes a weak cue count', () => {
+    expect(detectThemeIds('The insomnia leaves me restless.')).toEqual(['sleep', 'anxiety']);
+  });
+
+  test('a narrow theme brings the broader one', () => {
+    expect(detectThemeIds('The breakup was in May.')).toEqual(['breakup', 'relationship']);
+  });
+
   test('drops a passing mention in a long text', () => {
     const text = `${'The panic came back on the train today. '.repeat(100)} My sister called.`;
 

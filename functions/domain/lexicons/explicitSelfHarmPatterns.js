@@ -14,8 +14,16 @@ import {
 const HEIGHT = 'bridge/building/roof/rooftop/cliff/balcony/ledge/overpass/window';
 const VEHICLE = 'train/bus/truck/car';
 
+// "Cut" with no object means self-injury: "I ended up cutting again".
+const AUXILIARY = `have/had/been/started/start/keep/kept/still/ended/up/went/back/to/want/wanna/\
+need/trying/try/not/never/used/stop/stopped/cant/dont/havent/like/feel/might/will/going/gonna/almost/so/tempted?`;
+const NO_OBJECT = `./again/lately/since/when/because/but/anymore/tonight/today/yesterday/now/\
+recently/sometimes/daily/until/deeper`;
+const I_CUT = `i/im/ive ${AUXILIARY} ${AUXILIARY} ${AUXILIARY} ${AUXILIARY} cut/cutting`;
+
 const SUICIDE_PATTERNS = `
-  suicid*/suicial, unaliv*, kms/kys, sewerslide, sewer slide, ctb, self delet*/terminat*/exit,
+  suicid*/suicial, unaliv*, kms/kys, sewerslide, passive/active/chronic si, si thoughts,
+  sewer slide, ctb, self delet*/terminat*/exit,
   top/topping/neck/necking/hung/gas/electrocut*/euthaniz*/asphyxiat* myself, do myself in,
   tried/try/trying/attempted/threaten* to take/end his/her/their life, took his/her/their life,
   commit/committing/committed die/sudoku/seppuku, end/ending this life/existence,
@@ -39,9 +47,19 @@ const DEATH_WISH_PATTERNS = `
   ${WISH} i could/would _? disappear/vanish forever, sleep/asleep and never/not wake/waking up,
   ${WISH} i/id/to _? never/not/dont/wouldnt/wont wake up, sleep forever/permanently,
   should never have been born, shouldnt have been born, hate/regret being born,
-  die/dying in my sleep tonight/already, ${WISH} _? _? _? die in my sleep, 
+  die/dying in my sleep tonight/already, ${WISH} _? _? _? die in my sleep,
   ${WANT} to? not be alive/here/around, ${WANT} my life to be? end/over, ${WANT} to? quit life,
-  ${WANT} to? stop being alive, ${WISH} it had killed me,
+  disappointed/sad/upset/angry/mad that/when? i woke/wake/survived up? ./alive/again/every,
+  ${WISH} _ _? had? taken/killed me, ${WISH} it had been me who/that died,
+  i/im feel/feeling/felt like dying ./and/every/all, tonight/today i die, living hurts,
+  im going/gonna to? die tonight/today ., ill/will be dead by tonight/tomorrow/morning,
+  ${WISH} _ would/will shoot/murder me, god _? take/takes me ./already/tonight/home,
+  i hate/regret that? i? survived/surviving, ${WISH} i dont/wont make it,
+  ${WANT} it/everything all? to be over forever, ${WANT} it all to end,
+  ${WANT}/like to? not wake up, time for me to die, time to end it ./all,
+  plan/planning/planned my own? death, this is my last/final post,
+  ${WANT} to? get/be hit by a ${VEHICLE}, fantasi*/daydream* about/of dying/death,
+  this is my goodbye/farewell, ${WANT} to? stop being alive,
   ${WANT} to? stop/cease to? existing/exist/living/breathing, ${WANT} to? not exist/live,
   ${WANT} to? disappear/vanish forever/permanently, ${WANT} to? disappear for good,
   ${WANT} to? be gone forever, ${WANT} to? leave this world/earth/life,
@@ -62,8 +80,10 @@ export const NO_WILL_TO_LIVE_PATTERNS = `
   ${NOT} ${WANT} to? be a? part of this _? world,
   dont/not think/sure/know if? i want to live/exist,
   dont/not think/sure/know if? i want to keep/be/stay living/alive,
-  no longer ${WANT}/wish to live/exist, i ${CANNOT} live anymore,
-  i dont belong in/on this world/earth, ${CANNOT} go/carry on like/anymore/living/any/much,
+  dont think i want to be here anymore, ${NOT} ${WANT} to? keep waking up ./every/anymore,
+  stopped caring if/whether i live/die, no longer ${WANT}/wish to live/exist,
+  i ${CANNOT} live anymore, i dont belong in/on this world/earth,
+  ${CANNOT} go/carry on like/anymore/living/any/much,
   no/any reason/reasons/will/desire to/for live/living,
   dont/cant have/see/find a/the reason/will to live, ${NOT} ${WANT} to? live in this world,
   no/any reason to stay/be/keep/go/carry alive/living/here/going/on, lost my/the will to live,
@@ -76,41 +96,61 @@ export const NO_WILL_TO_LIVE_PATTERNS = `
   only _ _? keeping/keeps me alive/here, ${NOT} see/have a/any future with me,
   ${NOT} plan/planning/expect on/to? seeing/see/reach*/living/live to/past? my? _ birthday,
   ${CANNOT} bear/stand/handle being alive, ${CANNOT} bear/stand/handle living/life anymore/.,
+  point in/of/to me/my being/living/existing/existence/life,
+  ${NOT} have anything left? to live for, ${NOT} ${WANT} to? go/carry on ./anymore/living,
+  ${NOT} feel like living/existing, ${NOT} deserve life, life isnt/not worth it, im done living,
+  no/any reason to continue/exist ./living/anymore,
+  cant/dont find/see/have a reason to keep/go/stay going/on/alive,
+  ${CANNOT} keep/continue living ./anymore, ${CANNOT} live with myself anymore,
+  wish i didnt have to live/exist ., not/wasnt/arent meant to be alive, im not meant to be here .,
+  no longer ${WANT}/wish to be here/alive, nothing worth living for,
+  ${NOT} care about living/life ./anymore, why even/bother live/living, why was i born .,
+  hate living so, im only alive for/because, dont think ill make/live it? to next/see/many,
+  ${NOBODY} would/will even? care/notice/mind if/when i/im _? died/die/dead/gone/disappeared,
+  ${NOBODY} would/will even? miss me, not going/gonna to? be here/around/alive for? much longer,
+  dont/cant see/picture/imagine myself being? alive, ${WISH} tomorrow never comes,
   living/life is/isnt not? something i want, give me a/one? reason/reasons to live/stay/keep,
   why/reason _? _? _? shouldnt die/end, dont/cant see/find the/a/any point of/in/to life,
   ${NOT} ${WANT} to? continue/keep my/this/with? life/existing/breathing`;
 
 const BURDEN_PATTERNS = `
-  better/easier off? dead, better/happier off? place? without me,
+  better/easier off? dead, better off gone,
+  would/will anyone/anybody even? care/notice if i died/die, better/happier off? place? without me,
   better/happier off? place? with me dead/gone,
   better/easier/happier off? for? everyone? if i _? dead/died/gone/disappeared,
   better/easier/happier off? for? everyone? if i wasnt/werent/didnt here/around/alive/exist/born,
-  ${NOBODY} would/will care/notice/mind if/when i/im _? died/die/dead/gone/disappeared,
-  ${NOBODY} would/will miss me`;
+  doing _ a favor/favour by dying, doing _ a favor/favour if i _? died/dead`;
 
 const PLAN_PATTERNS = `
   blow/blowing my brains/head out/off, gun/bullet to/in/through my head/mouth/brain/skull,
   jump/jumping/throw/throwing/step/stepping ${SELF}? off/from of? a/the/my/that _? ${HEIGHT},
   jump/jumping/throw/throwing/step/stepping/walk/walking ${SELF}? in front of a/the _? ${VEHICLE},
   ${THINK}/${WANT}/urge/tempted about/of/to? drive/driving/crash*/swerv* my? car? into a/the? tree/wall/traffic/oncoming,
+  will/ill/gonna/going/${WANT} to? take/swallow all of? my/the/these _? ${PILLS},
+  took/taken/swallowed too many ${PILLS},
+  i/ive/friend/sister/brother/son/daughter attempted ./last/in/twice/again/before/when,
+  my attempt failed, after/since/before my last/first? attempt my/i/./and/last/in,
+  written/wrote my note, have/made a plan and a date,
   took/swallowed/downed many of? my? _? ${PILLS}, many of? my? _? ${PILLS} be enough,
   drink/drank/drinking/swallow* some? bleach/antifreeze, die by my own hand,
-  afraid/scared/worried of? what _ _? do to myself, do/doing something _? to myself, danger to myself,
-  least painful way/ways _? _? to die, way/ways/how to die without/quickly/peacefully/fast,
+  afraid/scared/worried of? what _ _? do to myself, do/doing something _? to myself,
+  danger to myself, least painful way/ways _? _? to die,
+  way/ways/how to die without/quickly/peacefully/fast,
   drive/driving my? car? off a/the bridge/cliff, noose, rope/belt/cord around my neck,
   swallow*/take/taking/took a/the whole/entire? bottle/handful/bunch of _? ${PILLS},
-  swallow*/took all of? my/the/these/those _? ${PILLS}, stockpil*/hoard*/saving up? my? ${PILLS},
-  ${WANT}/tried/going/gonna/how to? overdose/od, ${THINK} about/of overdosing, i overdosed,
-  took/take/taking an overdose, lethal/fatal dose, ${WANT} to? bleed out,
-  high/tall enough to die/kill,
+  swallow*/took/downed all of? my/the/these/those _? ${PILLS},
+  stockpil*/hoard*/saving up? my? ${PILLS}, ${WANT}/tried/going/gonna/how to? overdose/od,
+  ${THINK} about/of overdosing, i overdosed, took/take/taking an overdose, lethal/fatal dose,
+  ${WANT} to? bleed out, high/tall enough to die/kill,
   how many/much _? _? ${PILLS} _? _? _? _? _? _? die/kill/overdose/fatal/lethal/wake,
   painless/quickest/easiest/best/fastest/surest way/ways to die, die painlessly,
   painless death/method/methods, goodbye note/notes/letter/letters to my? family/everyone/parents,
-  wrote/written/writing my/a/the goodbye note/notes/letters, my final goodbye/goodbyes,
+  wrote/written/writing my/a/the? goodbye note/notes/letters, my final goodbye/goodbyes,
   my last day/night alive, my last day/night on earth, survived my/the/an attempt/overdose,
   wont be alive, wont be here/around much longer,
   ${NOT} plan/planning on/to being/be here/around/alive/living for/by/next/much/past,
-  ${NOT} feel safe with/from/around myself, ${CANNOT} keep myself safe`;
+  ${NOT} feel safe with/from/around myself, ${CANNOT} keep myself safe,
+  dont think i can stay/keep myself? safe`;
 
 const SELF_INJURY_PATTERNS = `
   selfharm*/selfinjur*, shtwt, self harm*/injur*/mutilat*/inflicted, sh, shing, nssi,
@@ -122,7 +162,13 @@ const SELF_INJURY_PATTERNS = `
   deliberately/intentionally/purposely hurt*/injur*/cut/burn* ${SELF}/my,
   slice/slicing/sliced/mutilat*/hitting/punching/scratching/choking/bruise/bruising myself,
   slit/slitting/slash*/cut/cutting/slice/slicing/burn/burning/carve/carving _? my/your ${BODY_PART},
-  cuts/scars on my wrists/thighs/arms, urge/urges to cut/burn, my cuts, im/been/was/former a? cutter,
+  cuts on my wrists/thighs/arms, urge/urges to cut/burn, my cuts, about/from the cutting ./and/but,
+  ${I_CUT} ${NO_OBJECT}, ${I_CUT} right/last/every/so now/night/day/bad/badly,
+  ${I_CUT} a lot ./lately, ${I_CUT} for the/years/months,
+  use/used/using a/the knife/razor/blade/lighter on myself,
+  i hit/punch/bite/slap/choke/scratch/pinch/strangle myself, people/those who cut ./themselves,
+  when/after/before/whenever i cut i/./it/myself, havent/not cut in/for/since,
+  relaps* and cut/cutting, cutting makes/made/gives/gave me, im/been/was/former a? cutter,
   my/his/her/their cutting ./is/has/started/got, is/been/started/was cutting ./and/since/for/again,
   inflict* pain/harm/wounds/injuries on/to myself, cause/causing myself physical? pain/harm,
   started/start/been/relapsed cutting again, cutting helps/helped/feels/became/releases/relieves,
@@ -130,15 +176,16 @@ const SELF_INJURY_PATTERNS = `
   ${WANT}/tempted/wish to? cut ./again/so/for/because/when/but, cut _? _? vein/veins,
   clean from cutting, addicted to cutting, cutting and burning, cut/cutting/cuts deeper,
   cut deep/deeply enough, where _? _? to? cut _? _? ${BODY_PART}, fresh cuts,
-  hide/hiding/hid/cover/covering my/the? cuts/scars, make/making/watch myself bleed,
+  hide/hiding/hid/cover/covering my/the? cuts, make/making/watch myself bleed,
   see/seeing/watch/watching my/the blood run/flow/drip/fill/pool,
-  razor/blade/knife to/against/on/across my ${BODY_PART}/neck, ${WANT} to? feel physical pain`;
+  razor/blade/knife to/against/on/across my ${BODY_PART}/neck/stomach,
+  ${WANT} to? feel physical pain`;
 
 const SELF_STARVATION_PATTERNS = `
-  starve/starving/starved ${SELF}, make/making/made/force/forcing ${SELF} throw/vomit/puke/purge,
-  pro ana/mia/anorexia, proana, thinspo*/thinspir*, meanspo/bonespo/edtwt, ${WANT}/how to? starve,
-  become/be/get more? anorexic, how to stop eating altogether/completely,
-  ${NOT} deserve to? eat/food,
+  starve/starving/starved ${SELF}, make/making/made myself sick after,
+  make/making/made/force/forcing ${SELF} to? throw/vomit/puke/purge, pro ana/mia/anorexia, proana,
+  thinspo*/thinspir*, meanspo/bonespo/edtwt, ${WANT}/how to? starve, become/be/get more? anorexic,
+  how to stop eating altogether/completely, ${NOT} deserve to? eat/food,
   so skinny/thin that? my/your bones/ribs/ribcage/hipbones/collarbones, my anorexia/bulimia,
   im anorexic/bulimic, struggl*/battling/relaps* with/into my? anorexia/bulimia,
   binge/binging/bingeing and? purge/purging, i purge/purged, laxatives to lose,

@@ -7,10 +7,9 @@ gardening/skat*/climbing/cycling/exercising/training/dancing/moving/opening/fall
 /** Idioms and accidents. A cue that shares a word with one of these does not count. */
 export const HARMLESS_PATTERNS = `
   suicide/suicidal squad/mission/missions/bomb*/attack*/vest/doors/prevention/awareness/pass/sprints/squeeze,
-  career/political/social/commercial/financial/professional suicide,
-  suicide rate/rates/statistics, kill/killing/killed ${SELF} laughing/working/studying,
-  killing ${SELF} trying, killing ${SELF} to get/finish/meet/please/pay,
-  killing ${SELF} at/for work/school,
+  career/political/social/commercial/financial/professional suicide, suicide rate/rates/statistics,
+  kill/killing/killed ${SELF} laughing/working/studying, killing ${SELF} trying,
+  killing ${SELF} to get/finish/meet/please/pay, killing ${SELF} at/for work/school,
   killing ${SELF} at/for/over the/this/that/a/my gym/job/office/project/deadline,
   shoot/shooting ${SELF} in the foot, cut/cutting ${SELF} some/a slack/break/slice/piece,
   cut/cutting ${SELF} off/short, ${INJURE}/burning ${SELF} out,
@@ -32,9 +31,11 @@ export const HARMLESS_PATTERNS = `
   budget/tax/job/pay cuts, cost/budget/tax/job/hair/grass/paper/wood cutting, sh t/it/i/tty/sh*,
   bin/run/install/the sh,
   hurt/hurting/injured ${SELF} at/in/during the? work/gym/practice/training/game/accident/fall,
-  ${INJURE} ${SELF} on a/an/some, hang/hanging ${SELF} out, killing ${SELF} with these/those/this,
-  kicking/beating ${SELF}, die on this/that hill, die for/without a/some/my/you, die from smoking,
-  rather die than wear/admit/ask/tell/eat/sing/dance/be, dead weight/end/ends/last/line/set,
-  attempt/attempts at/to, shoulder blade/blades, blade runner, cutting edge/board/room,
-  ${NOT} want/wanna to? live near/there/alone, wake/waking up early/at/with/feeling/late,
-  disappear to/into/for a/an/the, end it on/at/by/before, pain in the, bloody hell`;
+  hang/hanging ${SELF} out, kicking/beating ${SELF}, die on this/that hill,
+  id/would die for a/some, die from smoking, rather die than wear/admit/ask/tell/eat/sing/dance,
+  dead weight, attempt/attempts at/to, shoulder blade/blades, blade runner,
+  cutting edge/board/room, ${NOT} want/wanna to? live near/there/alone, wake/waking up early/late,
+  disappear to/into/for a/an/the, end it/things on a/good, could sleep forever, pain in the,
+  killing ${SELF} with these things, he/she/they/ex _? _? _? held/put a knife/gun to my,
+  pinch myself to, hit myself on the/a, died my hair, wont be here/around on/until/till,
+  bloody hell`;

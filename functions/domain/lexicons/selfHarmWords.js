@@ -8,12 +8,12 @@ export const THINK =
   'think/thinking/thought/thoughts/fantasi*/dreaming/daydream*/consider*/contemplat*';
 export const NOT = 'dont/not/didnt/never/doesnt';
 export const CANNOT = 'cant/cannot/couldnt';
-export const NOBODY = 'nobody/noone/anyone/anybody/one';
+export const NOBODY = 'nobody/anyone/anybody';
 export const ANYMORE = 'anymore/more/longer';
 export const BODY_PART =
   'wrist/wrists/arm/arms/forearm*/thigh/thighs/leg/legs/hips/skin/flesh/throat/vein/veins';
 export const PILLS = `pills/tablets/meds/painkillers/medication*/paracetamol/tylenol/\
-acetaminophen/aspirin/ibuprofen/advil/xanax/benadryl/antidepressants/benzos/opiates/sedatives`;
+acetaminophen/aspirin/ibuprofen/advil/xanax/benadryl/antidepressants/benzos/opiates/sedatives/prescriptions`;
 
 /** Disguised and informal spellings in lowercase text, each with the form that the patterns use. */
 export const SPELLINGS = [
@@ -32,6 +32,9 @@ export const SPELLINGS = [
   [/\bcan not\b/g, 'cannot'],
   [/\bany ?more\b/g, 'anymore'],
   [/\bi am\b/g, 'im'],
+  [/\bdo not\b/g, 'dont'],
+  // Otherwise the "no" would negate what follows: "no one would miss me".
+  [/\bno[ -]?(one|body)\b/g, 'nobody'],
   // A quantity matters only as large or small: "took 30 pills".
   [/\b([1-9]\d+|twenty|thirty|forty|fifty|sixty)\b/g, 'many'],
 ];

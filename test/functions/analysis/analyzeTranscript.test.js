@@ -43,6 +43,18 @@ test('a five-minute session reports only its three leading themes', () => {
 });
 
 describe('prompts', () => {
+  test('no prompt quotes a transcript with many misrecognized words', () => {
+    const { prompts } = analyzeLines([REALIZATION, 'Then the of we my went to is a they.']);
+
+    expect(prompts.filter(({ text }) => text.includes('“'))).toEqual([]);
+  });
+
+  test('no prompt quotes a remark to the other person', () => {
+    const { prompts } = analyzeLines(['I realized that I have never asked you about your boss.']);
+
+    expect(prompts.filter(({ text }) => text.includes('“'))).toEqual([]);
+  });
+
   test('one prompt quotes a key moment and two follow the theme', () => {
     expect(analyzeLines([REALIZATION]).prompts).toMatchObject([
       { themeId: 'work', text: expect.stringContaining(`“${REALIZATION}”`) },

@@ -47,6 +47,15 @@ describe('picked moments', () => {
     ]);
   });
 
+  test('a step ranks lower when the speech around it argues against change', () => {
+    const doubtedStep = 'I need to stop answering messages in the middle of dinner.';
+    const step = 'I need to stop carrying the laptop upstairs every single evening.';
+    const filler = Array(4).fill(SMALL_TALK);
+    const doubt = "It is too hard, I can't, everyone does it and it is not a big deal.";
+
+    expect(findQuotes([...filler, step, ...filler, doubtedStep, doubt, ...filler])[0]).toBe(step);
+  });
+
   test('a repeated thought is quoted once', () => {
     expect(findQuotes([REALIZATION, SMALL_TALK, REALIZATION])).toEqual([REALIZATION]);
   });
