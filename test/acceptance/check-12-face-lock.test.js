@@ -1,10 +1,14 @@
 // Also field cases 4 and 10, which need the same locked phone.
 import { act, screen } from '@testing-library/react-native';
+import * as ExpoLinking from 'expo-linking';
+import { Linking } from 'react-native';
 import { launchSignedInPhone } from '../support/phones.js';
 import { navigate, press, renderApp, typeText } from '../support/renderApp.js';
 import { storePlayableSession } from '../support/sessions.js';
 
 const PRIVATE_TEXT = 'I have not told anyone about the letter.';
+
+afterEach(() => jest.restoreAllMocks());
 
 /** The lock is on and open, and every later prompt fails until the test says otherwise. */
 async function launchPhoneWithLock() {
@@ -103,15 +107,41 @@ describe('field case 10', () => {
     expect(phone.adapters.screenPrivacy.isEnabled).toBe(true);
   });
 
-  test('a link into a locked launch renders nothing until the unlock', async () => {
-    const { phone, url } = await openPrivateReflection();
-    await relaunch(phone);
-
-    await navigate(url);
-
+  async function expectTextOnlyAfterUnlock(phone) {
+    await screen.findByText('Afterword is locked');
     expect(screen.queryByText(PRIVATE_TEXT, { includeHiddenElements: true })).toBeNull();
     await unlock(phone);
     expect(await screen.findByText(PRIVATE_TEXT)).toBeVisible();
+  }
+
+  test('a link that launches the app opens only after the unlock', async () => {
+    const { phone, url } = await openPrivateReflection();
+    // The router reads the launch link through expo-linking on iOS, and React Native on Android.
+    jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(`afterword:/${url}`);
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`afterword:/${url}`);
+
+    await relaunch(phone);
+
+    await expectTextOnlyAfterUnlock(phone);
+  });
+
+  test('a link that arrives before the first unlock opens only after it', async () => {
+    const { phone, url } = await openPrivateReflection();
+    await relaunch(phone);
+    const [, onLink] = Linking.addEventListener.mock.lastCall;
+
+    await act(() => onLink({ url: `afterword:/${url}` }));
+
+    await expectTextOnlyAfterUnlock(phone);
+  });
+
+  test('a nudge tapped before the first unlock opens only after it', async () => {
+    const { phone, url } = await openPrivateReflection();
+    await relaunch(phone);
+
+    await act(async () => phone.adapters.nudgeSender.open({ url }));
+
+    await expectTextOnlyAfterUnlock(phone);
   });
 
   test('the lock covers an open dialog', async () => {

@@ -13,6 +13,7 @@ export function createFakeBiometrics() {
 
 export function createFakeScreenPrivacy() {
   const screenPrivacy = {
+    blocksScreenshots: true,
     isEnabled: false,
     enable: async () => void (screenPrivacy.isEnabled = true),
     disable: async () => void (screenPrivacy.isEnabled = false),

@@ -12,6 +12,7 @@ jest.mock('expo-modules-core', () => {
       preventScreenCapture: jest.fn(),
       allowScreenCapture: jest.fn(),
       enableAppSwitcherProtection: jest.fn(),
+      disableAppSwitcherProtection: jest.fn(),
     },
     ExpoSharing: { shareAsync: jest.fn() },
   };
@@ -64,6 +65,16 @@ test("each request for screen privacy reaches the platform's own protection", as
   await screenPrivacy.enable();
 
   expect(nativeCapture[methodName[Platform.OS]]).toHaveBeenCalledTimes(2);
+});
+
+test('one call ends screen privacy, however often it was requested', async () => {
+  const methodName = { ios: 'disableAppSwitcherProtection', android: 'allowScreenCapture' };
+  await screenPrivacy.enable();
+  await screenPrivacy.enable();
+
+  await screenPrivacy.disable();
+
+  expect(nativeCapture[methodName[Platform.OS]]).toHaveBeenCalledTimes(1);
 });
 
 test('an archive is shared as a ZIP file', async () => {

@@ -6,6 +6,7 @@ import { useProfile } from '../../hooks/useProfile.js';
 import { useServices } from '../../hooks/useServices.js';
 import { FaceLockRow } from '../lock/FaceLockRow.js';
 import { LockTimeoutRow } from '../lock/LockTimeoutRow.js';
+import { SwitcherCoverRow } from '../lock/SwitcherCoverRow.js';
 import { SleepSwitchRow } from '../sleep/SleepSwitchRow.js';
 import { ListRow, SwitchRow } from '../ui/index.js';
 import { LinkRow } from './LinkRow.js';
@@ -24,7 +25,7 @@ export function DeviceSection() {
   return (
     <SettingsSection name="device">
       <FaceLockRow />
-      {isFaceLockOn && <LockTimeoutRow />}
+      {isFaceLockOn ? <LockTimeoutRow /> : <SwitcherCoverRow />}
       {isFaceLockOn && (
         <ListRow
           icon="lock-closed-outline"

@@ -17,6 +17,11 @@ export const lock = {
   needsPasscode: 'Set a passcode in your phone’s settings first, then turn on face lock.',
   unchanged: 'Face lock wasn’t changed, because your phone couldn’t confirm it’s you.',
   lockNow: 'Lock now',
+  cover: {
+    switch: 'Hide in app switcher',
+    subtitle: 'Covers your journal in recent apps',
+    screenshotsSubtitle: 'Also blocks screenshots',
+  },
   timeout: {
     title: 'Lock after leaving',
     message: 'Afterword also locks each time it starts, and can lock sooner if your phone sleeps.',

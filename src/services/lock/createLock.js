@@ -5,12 +5,18 @@ import { DEFAULT_LOCK_TIMEOUT_MS, isTimeoutExpired, readClocks } from './lockTim
 const UNLOCKED_STATE = { isLocked: false, isLockedSinceLaunch: false, failure: null };
 
 /** Returns the lock's settings from the state of `userPreferences`. */
-export function getLockSettings({ isFaceLockOn = false, lockTimeoutMs = DEFAULT_LOCK_TIMEOUT_MS }) {
-  return { isFaceLockOn, lockTimeoutMs };
+export function getLockSettings({
+  isFaceLockOn = false,
+  isSwitcherCoverOn = true,
+  lockTimeoutMs = DEFAULT_LOCK_TIMEOUT_MS,
+}) {
+  // The app switcher's picture would bypass the lock, so the lock implies the cover.
+  return { isFaceLockOn, lockTimeoutMs, isSwitcherCoverOn: isFaceLockOn || isSwitcherCoverOn };
 }
 
 /**
- * The face lock. It is locked from its creation, so the first frame is already covered.
+ * The face lock and the app switcher's cover. The lock is locked from its creation, so the first
+ * frame is already covered.
  *
  * `store` holds `isLocked`, `isLockedSinceLaunch`, `isCovered` (the app is not in front),
  * `isAuthenticating` and `failure`, the result of the last unsuccessful unlock.
@@ -29,6 +35,10 @@ export function createLock(dependencies) {
   let backgroundClocks = null;
   let isPromptDue = true;
   let unsubscribers = [];
+
+  function applyScreenPrivacy() {
+    return getSettings().isSwitcherCoverOn ? screenPrivacy.enable() : screenPrivacy.disable();
+  }
 
   async function authenticate(reason) {
     store.setState({ isAuthenticating: true });
@@ -65,8 +75,13 @@ export function createLock(dependencies) {
     if (!isAllowed) return result;
     await userPreferences.update({ isFaceLockOn });
     store.setState({ ...UNLOCKED_STATE, isCovered: false });
-    await (isFaceLockOn ? screenPrivacy.enable() : screenPrivacy.disable());
+    await applyScreenPrivacy();
     return result;
+  }
+
+  async function setCoverEnabled(isSwitcherCoverOn) {
+    await userPreferences.update({ isSwitcherCoverOn });
+    await applyScreenPrivacy();
   }
 
   /** A longer timeout weakens the lock, so it needs authentication. */
@@ -77,12 +92,12 @@ export function createLock(dependencies) {
   }
 
   function handleForeground() {
-    const { isFaceLockOn, lockTimeoutMs: timeoutMs } = getSettings();
+    const timeoutMs = getSettings().lockTimeoutMs;
     const start = backgroundClocks;
     if (start !== null && isTimeoutExpired({ start, end: readClocks(clock), timeoutMs })) lockNow();
     backgroundClocks = null;
     store.setState({ isCovered: false });
-    if (isFaceLockOn) screenPrivacy.enable().catch(logger.error);
+    applyScreenPrivacy().catch(logger.error);
     if (isPromptDue && store.getState().isLocked) unlock().catch(logger.error);
     isPromptDue = false;
   }
@@ -96,7 +111,7 @@ export function createLock(dependencies) {
       isPromptDue = !isAuthenticating;
     }
     const isBehindPrompt = isAuthenticating && state === 'inactive';
-    store.setState({ isCovered: getSettings().isFaceLockOn && !isBehindPrompt });
+    store.setState({ isCovered: getSettings().isSwitcherCoverOn && !isBehindPrompt });
   }
 
   /** A deep link can start the player behind the lock. */
@@ -120,5 +135,15 @@ export function createLock(dependencies) {
 
   const erase = () => screenPrivacy.disable();
 
-  return { store, unlock, lockNow, setEnabled, setLockTimeout, start, stop, erase };
+  return {
+    store,
+    unlock,
+    lockNow,
+    setEnabled,
+    setCoverEnabled,
+    setLockTimeout,
+    start,
+    stop,
+    erase,
+  };
 }

@@ -155,6 +155,30 @@ test('a phone whose passcode was removed can turn the lock off', async () => {
   expect(phone.isLocked()).toBe(false);
 });
 
+test.each([
+  [{ isFaceLockOn: false }, true],
+  [{ isFaceLockOn: false, isSwitcherCoverOn: false }, false],
+  [{ isFaceLockOn: true, isSwitcherCoverOn: false }, true],
+])(
+  'with the settings %j, whether the app switcher is covered is %s',
+  async (settings, expected) => {
+    const phone = await launchLock(settings);
+
+    phone.appState.setState('inactive');
+
+    expect(phone.lock.store.getState().isCovered).toBe(expected);
+    expect(phone.screenPrivacy.isEnabled).toBe(expected);
+  },
+);
+
+test('turning the cover off allows screenshots at once', async () => {
+  const phone = await launchLock({ isFaceLockOn: false });
+
+  await phone.lock.setCoverEnabled(false);
+
+  expect(phone.screenPrivacy.isEnabled).toBe(false);
+});
+
 test('audio that starts behind the lock is paused', async () => {
   const phone = await launchLock({ launchResult: 'failed' });
 
