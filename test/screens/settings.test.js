@@ -3,7 +3,7 @@ import { RequestError } from '../../src/utils/RequestError.js';
 import { readSignInCode } from '../support/inbox.js';
 import { emulatorAdmin, launchSignedInPhone } from '../support/phones.js';
 import { press, renderApp, typeText } from '../support/renderApp.js';
-import { interceptCalls, storePlayableSession } from '../support/sessions.js';
+import { interceptCalls, recordSession, storePlayableSession } from '../support/sessions.js';
 
 async function confirmDeletion() {
   await press('I understand this can’t be undone', 'checkbox');
@@ -56,6 +56,18 @@ test('sign-out lists what exists only on this phone, and offers an export', asyn
   expect(screen.getByRole('button', { name: 'Export my data first' })).toBeOnTheScreen();
 });
 
+test('one tap on sign-out does not erase the only copy of a recording', async () => {
+  const phone = await launchSignedInPhone();
+  phone.adapters.network.setOnline(false);
+  const sessionId = await recordSession(phone, 5);
+  await renderApp(phone, '/settings/sign-out');
+
+  await press('Erase these and sign out');
+
+  expect(await screen.findByText('Erase them for good?')).toBeOnTheScreen();
+  expect(phone.services.localRecordings.get(sessionId).chunkCount).toBe(1);
+});
+
 test('signing out leads to Welcome', async () => {
   await renderApp(await launchSignedInPhone(), '/settings/sign-out');
 
@@ -93,4 +105,18 @@ test('after an old sign-in, the account is deleted once an emailed code confirms
 
   expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
   expect(await emulatorAdmin.readDocument(`users/${uid}`)).toBeNull();
+});
+
+test('a deletion on another phone ends on Welcome, with no trace of the address', async () => {
+  const phone = await launchSignedInPhone();
+  const { user, api, sync } = phone.services;
+  await renderApp(phone);
+
+  await api.call('deleteAccount');
+  await sync.syncNow();
+  await screen.findByText('Your account was deleted');
+  await press('Close');
+
+  expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue(user.email, { includeHiddenElements: true })).toBeNull();
 });

@@ -6,6 +6,7 @@ import { TaskScreen } from '../../../src/components/privacy/TaskScreen.js';
 import { Banner, Button, SkeletonCard } from '../../../src/components/ui/index.js';
 import { usePhoneOnlyItems } from '../../../src/hooks/privacy/usePhoneOnlyItems.js';
 import { useAction } from '../../../src/hooks/useAction.js';
+import { useFeedback } from '../../../src/hooks/useFeedback.js';
 import { useIsOnline } from '../../../src/hooks/useIsOnline.js';
 import { useServices } from '../../../src/hooks/useServices.js';
 
@@ -14,12 +15,16 @@ export default function SignOutScreen() {
   const { account, sync } = useServices();
   const isOnline = useIsOnline();
   const items = usePhoneOnlyItems();
-  const [signOut, isSigningOut] = useAction(() => account.signOut());
+  const isAtRisk = items?.length > 0;
+  const { confirm } = useFeedback();
+  const [signOut, isSigningOut] = useAction(async () => {
+    const request = { ...t('erasure', { returnObjects: true }), isDestructive: true };
+    if (!isAtRisk || (await confirm(request))) await account.signOut();
+  });
   useEffect(() => {
     sync.pushNow();
   }, [sync]);
 
-  const isAtRisk = items?.length > 0;
   const footer = (
     <>
       <ExportFirstButton variant={isAtRisk ? 'primary' : 'secondary'} />

@@ -50,19 +50,24 @@ export const scenes = {
     });
     await navigate('/settings/sign-out');
     await capture('sign-out-unsynced');
+    await press('Erase these and sign out');
+    await capture('sign-out-confirmation');
+    await press('Cancel');
     await press('Export my data first');
     await capture('export-offline');
     await page.evaluate(() =>
       afterword.services.dataExport.store.setState({ status: 'running', percent: 62 }),
     );
     await capture('export-running');
-    await press('Cancel');
+    await page.evaluate(() => afterword.services.dataExport.store.setState({ status: 'noSpace' }));
+    await capture('export-no-space');
     await press('Create export');
     await page.getByText('Your export is ready').waitFor();
     await capture('export-ready');
     await press('Done');
-    await page.evaluate(() => afterword.services.network.setOnline(true));
     await navigate('/settings/delete-account');
+    await capture('delete-account-offline');
+    await page.evaluate(() => afterword.services.network.setOnline(true));
     await capture('delete-account');
     await press('I understand this can’t be undone', 'checkbox');
     await press('Delete my account');

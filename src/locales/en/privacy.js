@@ -105,6 +105,11 @@ export const privacy = {
     },
     confirm: 'Sign out',
     confirmErase: 'Erase these and sign out',
+    erasure: {
+      title: 'Erase them for good?',
+      message: 'Signing in again won’t bring back anything that’s only on this phone.',
+      confirmLabel: 'Erase for good',
+    },
   },
   deletion: {
     header: 'Delete account',
