@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { launchSignedInPhone } from '../support/phones.js';
 import { navigate, press, renderApp, typeText } from '../support/renderApp.js';
 import {
@@ -63,6 +64,26 @@ describe('playback', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a drag stops the transcript from following, and offers the way back', async () => {
+    await openSession({ query: '?atSec=66&view=transcript' });
+    const line = await screen.findByRole('button', { name: /^1:05, / });
+
+    fireEvent(line, 'scrollBeginDrag');
+    fireEvent.scroll(line, { nativeEvent: { contentOffset: { x: 0, y: 300 } } });
+
+    expect(await screen.findByRole('button', { name: 'Go to the current line' })).toBeOnTheScreen();
+  });
+
+  test('scrubbing moves the position', async () => {
+    const { playback } = await openSession();
+    const slider = await screen.findByLabelText('Playback position');
+    await act(async () => fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 260 } } }));
+
+    await act(async () => fireGestureHandler(getByGestureTestId('scrubber'), [{ x: 130 }]));
+
+    expect(playback.store.getState().positionSec).toBeCloseTo(65, 0);
+  });
+
   test('leaving the session stops the audio', async () => {
     const { playback } = await openSession({ query: '?play=1' });
     await screen.findByRole('button', { name: 'Pause' });
@@ -90,6 +111,18 @@ describe('key moments', () => {
     await press('Save');
 
     expect(await screen.findByText('“Rest is not earned.”')).toBeOnTheScreen();
+  });
+
+  test("Android's Back asks before it discards an edited note", async () => {
+    const { backButton } = await openSession();
+    await press(MOMENT_MENU);
+    await press('Edit quote or note');
+    await typeText('Note', 'Say this to Mum');
+
+    await act(async () => void backButton.press());
+    await press('Keep writing');
+
+    expect(await screen.findByDisplayValue('Say this to Mum')).toBeOnTheScreen();
   });
 
   test('Undo restores a removed moment', async () => {

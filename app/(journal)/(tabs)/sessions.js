@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { SessionRow } from '../../../src/components/sessions/SessionRow.js';
-import { useSessionRefresh } from '../../../src/hooks/sessions/useSessionRefresh.js';
 import { TabHeader } from '../../../src/components/shell/TabHeader.js';
 import {
   EmptyState,
@@ -12,9 +12,11 @@ import {
   SectionHeader,
   SkeletonCard,
 } from '../../../src/components/ui/index.js';
+import { useSessionRefresh } from '../../../src/hooks/sessions/useSessionRefresh.js';
+import { useSessionTopics } from '../../../src/hooks/sessions/useSessionTopics.js';
 import { useTimeZone } from '../../../src/hooks/useProfile.js';
 import { useRecords } from '../../../src/hooks/useRecords.js';
-import { useSessionTopics } from '../../../src/hooks/sessions/useSessionTopics.js';
+import { useServices } from '../../../src/hooks/useServices.js';
 import { groupSessionsByMonth } from '../../../src/services/sessions/sessionLists.js';
 import { formatLocalDate } from '../../../src/utils/formatting.js';
 
@@ -22,6 +24,7 @@ export default function SessionsRoute() {
   const { t } = useTranslation();
   const router = useRouter();
   const sessions = useRecords('sessions');
+  const isRestored = useStore(useServices().sync.store, (state) => state.isRestored);
   const timeZone = useTimeZone();
   const getTopics = useSessionTopics();
   const refresh = useSessionRefresh();
@@ -36,7 +39,7 @@ export default function SessionsRoute() {
   );
   const header = <TabHeader title={t('common.tabs.sessions')} trailing={searchButton} />;
 
-  if (sessions === undefined) {
+  if (sessions === undefined || (sessions.length === 0 && !isRestored)) {
     return (
       <Screen isTab header={header}>
         <SkeletonCard />

@@ -99,6 +99,37 @@ export const scenes = {
     await capture('missing');
   },
 
+  async unavailable(scene) {
+    const { page, capture, signIn, navigate, press } = scene;
+    await signIn({ hasHistory: true });
+    const [first, second] = await page.evaluate(() =>
+      afterword.services.records.getAll('sessions'),
+    );
+    const counts = { chunkCount: 50, chunksUploaded: 31, chunksTranscribed: 31, durationSec: 1860 };
+    await updateSession(page, { id: first.id, status: 'uploading', defaultTitle: null, ...counts });
+    await navigate(`/session/${first.id}`);
+    await capture('other-phone-uploading');
+    await press('Finish with what’s here');
+    await capture('other-phone-finish');
+    await press('Cancel');
+    await setOnline(page, false);
+    await page.evaluate(async (id) => {
+      const { transcripts } = afterword.services;
+      await transcripts.stop();
+      await transcripts.remove(id);
+    }, second.id);
+    await navigate(`/session/${second.id}?view=transcript`);
+    await page.getByText('The transcript isn’t on this phone yet').waitFor();
+    await capture('transcript-offline');
+    await openNewSession(scene, 130);
+    await page.evaluate(() =>
+      afterword.services.account.store.setState({ isSignInRequired: true }),
+    );
+    await press(/^(Back|Close|Not now)$/);
+    await page.getByText('Processing picks up where it stopped').last().waitFor();
+    await capture('needs-sign-in');
+  },
+
   async longTranscript({ page, capture, signIn, navigate }) {
     await signIn({ hasHistory: true });
     const [{ id }] = await page.evaluate(() => afterword.services.records.getAll('sessions'));

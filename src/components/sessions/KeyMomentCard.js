@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsInNextRecap } from '../../hooks/reflect/useIsInNextRecap.js';
+import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -10,7 +11,6 @@ import { useTheme } from '../../theme/ThemeProvider.js';
 import { formatOffset } from '../../utils/formatting.js';
 import { Card, Icon, IconButton, Text } from '../ui/index.js';
 import { OffsetChip } from './OffsetChip.js';
-import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 
 /** A longer note gets its own line. */
 const MAX_INLINE_NOTE_LENGTH = 32;

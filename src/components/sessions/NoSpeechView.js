@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useSessionDeletion } from '../../hooks/sessions/useSessionDeletion.js';
 import { useAction } from '../../hooks/useAction.js';
 import { EmptyState } from '../ui/index.js';
 import { SessionScreen } from './SessionScreen.js';
-import { useSessionDeletion } from '../../hooks/sessions/useSessionDeletion.js';
 
 export function NoSpeechView({ session, progress }) {
   const { t } = useTranslation();

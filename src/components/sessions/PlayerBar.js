@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { usePlayback } from '../../hooks/sessions/usePlayback.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
@@ -9,8 +10,7 @@ import { formatOffset } from '../../utils/formatting.js';
 import { IconButton, Text } from '../ui/index.js';
 import { useBottomPadding } from '../ui/ScreenFrame.js';
 import { PlayerControls, SKIP_SEC } from './PlayerControls.js';
-import { usePlayback } from '../../hooks/sessions/usePlayback.js';
-import { Waveform } from './Waveform.js';
+import { Scrubber } from './Scrubber.js';
 
 const CAPTION_TYPE = { maxScale: 1.3 };
 
@@ -61,7 +61,7 @@ export function PlayerBar({ sessionId, durationSec, segments }) {
           isDisabled={isRecording}
           onPress={() => (isPlaying ? playback.pause() : playback.play(sessionId, positionSec))}
         />
-        <Waveform
+        <Scrubber
           segments={segments}
           durationSec={durationSec}
           positionSec={scrubSec ?? positionSec}

@@ -16,6 +16,7 @@ export function ProcessingCard({ progress }) {
   const minuteCount = progress.hasAudio
     ? Math.max(1, Math.round(progress.durationSec / 60))
     : chunkCount;
+  const savedDetailKey = isRecording ? 'sessions.steps.savedSoFar' : 'sessions.steps.savedAll';
   const pendingStep = { state: 'pending', detail: t('sessions.steps.upNext') };
 
   function describeChunkStep({ doneCount, hasStarted }) {
@@ -44,7 +45,7 @@ export function ProcessingCard({ progress }) {
       </Text>
       <ProcessingStep
         title={t(progress.hasAudio ? 'sessions.steps.saved' : 'sessions.steps.savedElsewhere')}
-        detail={t(isRecording ? 'sessions.steps.savedSoFar' : 'sessions.steps.savedAll', {
+        detail={t(progress.hasAudio ? savedDetailKey : 'sessions.steps.arrived', {
           duration: formatDuration(progress.durationSec),
         })}
         state="done"

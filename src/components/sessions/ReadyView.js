@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { useTranscript } from '../../hooks/sessions/useTranscript.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Highlights } from './Highlights.js';
 import { SessionOverview } from './SessionOverview.js';
 import { SessionScreen } from './SessionScreen.js';
 import { TranscriptView } from './TranscriptView.js';
-import { useTranscript } from '../../hooks/sessions/useTranscript.js';
 
 /** `view` is `highlights` or `transcript`. */
 export function ReadyView({ session, progress, view, onChangeView }) {

@@ -1,8 +1,8 @@
+import { usePlaybackLifecycle } from '../../hooks/sessions/usePlayback.js';
 import { useSessionProgress } from '../../hooks/sessions/useSessionProgress.js';
 import { NoSpeechView } from './NoSpeechView.js';
 import { ProcessingView } from './ProcessingView.js';
 import { ReadyView } from './ReadyView.js';
-import { usePlaybackLifecycle } from '../../hooks/sessions/usePlayback.js';
 
 /** `atSec` and `shouldPlay` come from the link that opened the session. */
 export function SessionDetail({ session, atSec, shouldPlay, view, onChangeView }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
+import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { formatDuration } from '../../utils/formatting.js';
 import { Text } from '../ui/index.js';
 

@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useSessionDeletion } from '../../hooks/sessions/useSessionDeletion.js';
+import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
+import { useSessionTopics } from '../../hooks/sessions/useSessionTopics.js';
+import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
-import { useSessionTopics } from '../../hooks/sessions/useSessionTopics.js';
 import { IconButton } from '../ui/index.js';
-import { useSessionDeletion } from '../../hooks/sessions/useSessionDeletion.js';
-import { useUndoableRemoval } from '../../hooks/sessions/useUndoableRemoval.js';
 
 export function SessionMenuButton({ session }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { useSessionProgress } from '../../hooks/sessions/useSessionProgress.js';
 import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
+import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { SPACING } from '../../theme/metrics.js';
 import { formatDuration } from '../../utils/formatting.js';
 import { Card, Chip, Icon, Text } from '../ui/index.js';

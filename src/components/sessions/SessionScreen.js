@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useSessionRefresh } from '../../hooks/sessions/useSessionRefresh.js';
 import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
 import { ListScreen, ScreenHeader } from '../ui/index.js';
 import { PlayerBar } from './PlayerBar.js';
 import { SessionHeading } from './SessionHeading.js';
 import { SessionMenuButton } from './SessionMenuButton.js';
-import { useSessionRefresh } from '../../hooks/sessions/useSessionRefresh.js';
 
 const NO_ITEMS = [];
 

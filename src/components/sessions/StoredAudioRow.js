@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
+import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { IconButton, ListGroup, ListRow } from '../ui/index.js';
 import { formatByteCount } from './formatByteCount.js';
 

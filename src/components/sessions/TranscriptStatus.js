@@ -19,16 +19,14 @@ export function TranscriptStatus({ session, transcript }) {
       />
     );
   }
-  const skippedOffsets = session.skippedChunkIndexes.map((chunkIndex) =>
-    formatOffset(chunkIndex * CHUNK_DURATION_SEC),
-  );
+  const { skippedChunkIndexes } = session;
   return (
     <>
-      {skippedOffsets.length > 0 && (
+      {skippedChunkIndexes.length > 0 && (
         <Banner
           message={t('sessions.transcript.skipped', {
-            count: skippedOffsets.length,
-            offsets: skippedOffsets.join(', '),
+            count: skippedChunkIndexes.length,
+            offset: formatOffset(Math.min(...skippedChunkIndexes) * CHUNK_DURATION_SEC),
           })}
         />
       )}

@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlayback } from '../../hooks/sessions/usePlayback.js';
+import { useTranscriptScroll } from '../../hooks/sessions/useTranscriptScroll.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -9,8 +11,6 @@ import { IconButton } from '../ui/index.js';
 import { SessionScreen } from './SessionScreen.js';
 import { TranscriptLine } from './TranscriptLine.js';
 import { TranscriptStatus } from './TranscriptStatus.js';
-import { usePlayback } from '../../hooks/sessions/usePlayback.js';
-import { useTranscriptScroll } from '../../hooks/sessions/useTranscriptScroll.js';
 
 const NO_SEGMENTS = [];
 

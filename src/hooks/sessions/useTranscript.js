@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { RequestError } from '../../utils/RequestError.js';
 import { useIsOnline } from '../useIsOnline.js';
 import { useServices } from '../useServices.js';
-import { RequestError } from '../../utils/RequestError.js';
 
 /**
  * Loads the transcript of a ready session, and again on reconnect if that failed. `segments` is

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { pickOwnerFields } from '../../services/records/ownerFields.js';
 import { useAction } from '../useAction.js';
 import { useFeedback } from '../useFeedback.js';
 import { useServices } from '../useServices.js';
-import { pickOwnerFields } from '../../services/records/ownerFields.js';
 
 /** Returns `removeRecord(id, message)`, which shows `message` with an Undo action. */
 export function useUndoableRemoval(collection) {

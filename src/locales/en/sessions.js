@@ -8,8 +8,18 @@ export const sessions = {
   resurfacingOn: 'Afterword can bring this session back again.',
   resurfacingNotice:
     'This session stays out of your recaps, prompts and nudges. Your timeline shows only its date.',
-  waitingForOtherPhone:
-    'The rest of this session is on the phone that recorded it. Open Afterword there to finish.',
+  otherPhone: {
+    title: 'Waiting for the other phone',
+    message:
+      'The rest of this session is on the phone that recorded it. Open Afterword there to finish.',
+    finish: 'Finish with what’s here',
+    confirmation: {
+      title: 'Finish without the rest?',
+      message:
+        'Choose this if that phone is lost or was signed out. Minutes that never arrived stay out of the transcript for good.',
+      confirmLabel: 'Finish session',
+    },
+  },
   noSpeechMessage:
     'This recording was too short or too quiet to transcribe. Next time, try placing the phone between you, uncovered.',
   status: {
@@ -40,6 +50,7 @@ export const sessions = {
     progressTitle: 'Progress so far',
     saved: 'Saved on this phone',
     savedElsewhere: 'Recorded on another phone',
+    arrived: '{{duration}} arrived',
     savedAll: 'All {{duration}}',
     savedSoFar: '{{duration}} so far',
     progress_one: '{{doneCount}} of 1 minute',
@@ -155,8 +166,9 @@ export const sessions = {
     unavailableTitle: 'The transcript isn’t on this phone yet',
     offline: 'It’s safe in your account and will load when you’re online.',
     failed: 'It’s safe in your account, but it couldn’t be loaded just now.',
-    skipped_one: 'The minute from {{offsets}} couldn’t be transcribed and is left out.',
-    skipped_other: 'The minutes from {{offsets}} couldn’t be transcribed and are left out.',
+    skipped_one: 'The minute from {{offset}} couldn’t be transcribed and is left out.',
+    skipped_other:
+      '{{count}} minutes couldn’t be transcribed and are left out, the first from {{offset}}.',
   },
   player: {
     play: 'Play',

@@ -1,10 +1,11 @@
 import { MAX_SESSION_SEC, MAX_SHORT_TEXT_LENGTH } from 'afterword-functions/domain/limits';
 import { createSessionCleanup } from './createSessionCleanup.js';
+import { finishWithoutAudio } from './finishWithoutAudio.js';
 
 /** Sorts a moment that the user made after those of the analysis. */
 const USER_MOMENT_RANK = 10_000;
 
-/** What the user does to a recorded session, beyond editing a field. All of it works offline. */
+/** What the user does to a recorded session, beyond editing a field. */
 export function createSessions(dependencies) {
   const { records, localRecordings, playback } = dependencies;
   const cleanup = createSessionCleanup(dependencies);
@@ -43,6 +44,13 @@ export function createSessions(dependencies) {
     return records.update('homework', id, { status: 'open', text });
   }
 
-  const { start, stop } = cleanup;
-  return { remove, removeAudio, createKeyMoment, acceptHomework, start, stop };
+  return {
+    remove,
+    removeAudio,
+    createKeyMoment,
+    acceptHomework,
+    finishWithoutAudio: (sessionId) => finishWithoutAudio(dependencies, sessionId),
+    start: cleanup.start,
+    stop: cleanup.stop,
+  };
 }

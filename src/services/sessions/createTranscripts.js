@@ -39,9 +39,7 @@ export async function createTranscripts(dependencies) {
     const transcript = await api.runAuthorized(() =>
       database.getRecord(uid, 'transcripts', sessionId),
     );
-    if (transcript === null) return null;
-    await saveSegments(sessionId, transcript.segments);
-    return transcript.segments;
+    return transcript?.segments ?? null;
   }
 
   /** Resolves to `[{ startSec, endSec, text }]`, or null when it is not on this phone. */
@@ -51,7 +49,12 @@ export async function createTranscripts(dependencies) {
 
   /** Like `getCached`, but asks the server for a missing transcript. */
   async function get(sessionId) {
-    return (await getCached(sessionId)) ?? fetchSegments(sessionId);
+    const cachedSegments = await getCached(sessionId);
+    if (cachedSegments !== null) return cachedSegments;
+    const segments = await fetchSegments(sessionId);
+    // A full disk must not keep the transcript from being read.
+    if (segments !== null) await saveSegments(sessionId, segments).catch(logger.error);
+    return segments;
   }
 
   function remove(sessionId) {
@@ -70,7 +73,8 @@ export async function createTranscripts(dependencies) {
     );
     for (const { id } of sortNewestFirst(missingSessions, 'recordedAt')) {
       if (isStopped || !network.isOnline()) return;
-      await fetchSegments(id);
+      const segments = await fetchSegments(id);
+      if (segments !== null) await saveSegments(id, segments);
     }
   }
 

@@ -1,3 +1,4 @@
+import { MAX_SESSION_SEC } from 'afterword-functions/domain/limits';
 import { isRefusedForAllowance } from '../upload/listTasks.js';
 
 function getFailedChunkIndex({ session, upload }) {
@@ -47,4 +48,11 @@ export function getSessionProgress(inputs) {
     failedChunkIndex,
     canSkipChunk: upload.retriedIndexes.includes(failedChunkIndex),
   };
+}
+
+/** Whether a session that another phone recorded is old enough for that phone to have abandoned it. */
+export function canFinishWithoutAudio({ session, progress, now }) {
+  const isOverdue = now - new Date(session.recordedAt) > MAX_SESSION_SEC * 1000;
+  const needsAudio = ['recording', 'uploading', 'transcribing'].includes(progress.status);
+  return !progress.hasAudio && needsAudio && isOverdue && progress.uploadedCount > 0;
 }

@@ -123,6 +123,16 @@ test('a ready session has its transcript offline without having been opened', as
   expect(await phone.services.transcripts.get(sessionId)).toHaveLength(2);
 });
 
+test('a transcript can be read when the disk is too full to cache it', async () => {
+  const phone = await launchSignedInPhone();
+  phone.adapters.keyValueStore.beforeWrite = (key) => {
+    if (key.includes('transcript')) throw new Error('disk is full');
+  };
+  const sessionId = await storeReadySession(phone);
+
+  expect(await phone.services.transcripts.get(sessionId)).toHaveLength(2);
+});
+
 test('the audio of a session that is not ready cannot be deleted', async () => {
   const phone = await launchSignedInPhone();
   const sessionId = await storePlayableSession(phone, { status: 'uploading' });
