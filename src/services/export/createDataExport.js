@@ -3,6 +3,7 @@ import { getLocalDate } from 'afterword-functions/domain/localDates';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '../../locales/i18n.js';
 import { RequestError } from '../../utils/RequestError.js';
+import { waitForNextTask } from '../../utils/waitForNextTask.js';
 import { writeExport } from './writeExport.js';
 
 const EXPORT_DIRECTORY = 'cache/export';
@@ -40,8 +41,7 @@ export function createDataExport(dependencies) {
     assertCurrent(job);
     if (percent === store.getState().percent) return;
     store.setState({ percent });
-    // Local reads resolve as microtasks, so only a timer lets the screen draw and take touches.
-    await new Promise((resolve) => setTimeout(resolve));
+    await waitForNextTask();
   }
 
   function writeArchive(job, { isPhoneOnly }) {

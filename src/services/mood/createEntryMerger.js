@@ -4,6 +4,7 @@ import { findNearbyEntries, findReplacements, joinNotes } from './replacementRul
 /** Applies the 30-minute rule to stored entries. `onReplace(latestId, olderEntry)` reports each. */
 export function createEntryMerger({ records, onReplace }) {
   const checkedInstantsById = new Map();
+  let checkedEntries = null;
 
   /** Resolves to false when the target is gone or the joined note would exceed the limit. */
   async function copyNote(sourceEntry, targetId) {
@@ -30,9 +31,13 @@ export function createEntryMerger({ records, onReplace }) {
   /** Sorts and compares only the entries near those that are new or moved since the last call. */
   async function mergeEntries() {
     const entries = await records.getAll('moodEntries');
+    if (entries === checkedEntries) return;
     const uncheckedEntries = entries.filter(({ id, at }) => checkedInstantsById.get(id) !== at);
-    if (uncheckedEntries.length === 0) return;
+    if (uncheckedEntries.length > 0) await mergeNearbyEntries(entries, uncheckedEntries);
+    checkedEntries = entries;
+  }
 
+  async function mergeNearbyEntries(entries, uncheckedEntries) {
     const instants = uncheckedEntries.map(({ at }) => at).sort();
     const nearbyEntries = findNearbyEntries(entries, instants[0], instants.at(-1));
     for (const { latestEntry, olderEntries } of findReplacements(nearbyEntries)) {

@@ -1,6 +1,7 @@
 import { getLocalDate } from 'afterword-functions/domain/localDates';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { waitForNextTask } from '../../utils/waitForNextTask.js';
 import { pickOwnerFields } from '../records/ownerFields.js';
 import { createEntryMerger } from './createEntryMerger.js';
 import { getNoteDraftId } from './noteDraftIds.js';
@@ -29,14 +30,14 @@ export function createMood({ records, sync, drafts, clock, getTimeZone, logger }
     return runExclusively(merger.mergeEntries);
   }
 
-  /** Resolves after one write, without reading the history. The 30-minute rule then follows. */
+  /** Resolves after one write. The 30-minute rule reads the history, so it follows the next draw. */
   async function checkIn({ face, note = null }) {
     const now = clock.now();
     const fields = { face, note, at: now.toISOString() };
     const localDate = getLocalDate(now, getTimeZone());
     const entry = await records.create('moodEntries', { ...fields, localDate });
     store.setState({ lastEntry: entry, replacedEntry: null });
-    mergeEntries().catch(logger.error);
+    runExclusively(() => waitForNextTask().then(merger.mergeEntries)).catch(logger.error);
     return entry;
   }
 

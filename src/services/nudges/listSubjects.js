@@ -42,18 +42,26 @@ function listRecentPrompts(journal, since) {
 
 /** A source with self-harm language contributes no topic, since the topic may be its subject. */
 function listRecentTopics({ sessions, reflections, topicMentions, topics }, since) {
-  const sourceIds = new Set([
-    ...sessions
+  const sessionIds = new Set(
+    sessions
       .filter((session) => session.canResurface && !session.hasSelfHarmLanguage)
       .map((session) => session.id),
-    ...reflections
-      .filter((reflection) => reflection.createdAt >= since && !isSelfHarmMentioned(reflection))
-      .map((reflection) => reflection.id),
-  ]);
-  const mentions = topicMentions.filter(
-    ({ at, sourceId }) => at >= since && sourceIds.has(sourceId),
   );
-  const topicIds = new Set(sortNewestFirst(mentions, 'at').map((mention) => mention.topicId));
+  const reflectionsById = new Map(
+    reflections
+      .filter((reflection) => reflection.createdAt >= since)
+      .map((reflection) => [reflection.id, reflection]),
+  );
+  const canContribute = (sourceId) =>
+    sessionIds.has(sourceId) ||
+    (reflectionsById.has(sourceId) && !isSelfHarmMentioned(reflectionsById.get(sourceId)));
+
+  const mentions = topicMentions.filter(({ at }) => at >= since);
+  const topicIds = new Set();
+  for (const { topicId, sourceId } of sortNewestFirst(mentions, 'at')) {
+    // Reading a reflection is the costly part, so each topic stops at its first source.
+    if (!topicIds.has(topicId) && canContribute(sourceId)) topicIds.add(topicId);
+  }
   return [...topicIds].flatMap((topicId) => topics.filter((topic) => topic.id === topicId));
 }
 

@@ -32,11 +32,11 @@ export function createCollectionCache({ collection, localStore, outbox, onPageLo
       store.setState({ loadError: error });
       throw error;
     }
+    for (const record of table.getAll()) if (!record.isDeleted) recordsById.set(record.id, record);
     const entries = outbox.store.getState().entries;
-    refresh([
-      ...table.getAll().map((record) => record.id),
-      ...entries.filter((entry) => entry.collection === collection).map((entry) => entry.recordId),
-    ]);
+    refresh(
+      entries.filter((entry) => entry.collection === collection).map((entry) => entry.recordId),
+    );
   }
 
   function load() {

@@ -1,6 +1,7 @@
 import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { createStore } from 'zustand/vanilla';
 import { foldText } from '../../utils/foldText.js';
+import { waitForNextTask } from '../../utils/waitForNextTask.js';
 import { containsTerms } from './searchTerms.js';
 
 /** The scan yields to the event loop after this much work, a quarter of a frame. */
@@ -44,7 +45,7 @@ export function createTranscriptScan({ records, transcripts, clock, logger, sess
     let sliceEndMs = clock.getMonotonicMs() + TIME_SLICE_MS;
     for (const [index, segment] of segments.entries()) {
       if (clock.getMonotonicMs() >= sliceEndMs) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await waitForNextTask();
         sliceEndMs = clock.getMonotonicMs() + TIME_SLICE_MS;
       }
       if (isCancelled) break;

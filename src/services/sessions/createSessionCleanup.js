@@ -5,6 +5,10 @@ const DERIVED_COLLECTIONS = ['keyMoments', 'topicMentions', 'prompts', 'homework
 const ACCEPTED_HOMEWORK_STATUSES = ['open', 'done'];
 const EMPTY_RECAP_FIELDS = { summary: null, bringUp: [], sessionIds: [], generatedAt: null };
 
+function isRestoring({ isSyncing, isRestored }) {
+  return isSyncing && !isRestored;
+}
+
 function getIds(rows) {
   return rows.map((row) => row.id);
 }
@@ -77,7 +81,9 @@ export function createSessionCleanup(dependencies) {
     await records.redact('recaps', getIds(recaps), EMPTY_RECAP_FIELDS);
   }
 
+  /** A scan after each page of a restore would take quadratic time, so one follows its end. */
   function scheduleCleanup() {
+    if (isRestoring(sync.store.getState())) return;
     if (runExclusively.pendingCount === 0) runExclusively(removeAll).catch(logger.error);
   }
 
@@ -98,7 +104,7 @@ export function createSessionCleanup(dependencies) {
         if (previous.records === undefined) scheduleCleanup();
       }),
       sync.store.subscribe((state, previous) => {
-        if (state.pulledCount !== previous.pulledCount) scheduleCleanup();
+        if (state.pulledCount !== previous.pulledCount || isRestoring(previous)) scheduleCleanup();
       }),
     ];
     scheduleCleanup();

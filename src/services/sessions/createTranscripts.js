@@ -3,10 +3,10 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../../utils/RequestError.js';
 
-const INDEX_NAME = 'transcriptIds';
+const NAME_PREFIX = 'transcripts/';
 
 function getValueName(sessionId) {
-  return `transcripts/${sessionId}`;
+  return NAME_PREFIX + sessionId;
 }
 
 /**
@@ -22,16 +22,14 @@ export async function createTranscripts(dependencies) {
   const runPrefetch = pLimit(1);
   let unsubscribe = null;
   let isStopped = false;
-  store.setState({ cachedIds: (await localStore.get(INDEX_NAME)) ?? [] });
+  store.setState({ cachedIds: await localStore.listNames(NAME_PREFIX) });
 
-  /** The index is written first, so a crash leaves no transcript that a deletion would miss. */
   function saveSegments(sessionId, segments) {
     return runExclusively(async () => {
       if (isStopped || records.isDeleted('sessions', sessionId)) return;
-      const cachedIds = [...new Set([...store.getState().cachedIds, sessionId])];
-      await localStore.set(INDEX_NAME, cachedIds);
       await localStore.set(getValueName(sessionId), segments);
-      store.setState({ cachedIds });
+      const { cachedIds } = store.getState();
+      if (!cachedIds.includes(sessionId)) store.setState({ cachedIds: [...cachedIds, sessionId] });
     });
   }
 
@@ -61,7 +59,6 @@ export async function createTranscripts(dependencies) {
     return runExclusively(async () => {
       await localStore.remove(getValueName(sessionId));
       const cachedIds = store.getState().cachedIds.filter((id) => id !== sessionId);
-      await localStore.set(INDEX_NAME, cachedIds);
       store.setState({ cachedIds });
     });
   }

@@ -100,6 +100,15 @@ export function createLocalStore({ scope, keyValueStore, secretStore, crypto }) 
     await keyValueStore.set(prefix + name, storedText);
   }
 
+  /** Resolves to the names of the stored values that start with `namePrefix`, without it. */
+  async function listNames(namePrefix) {
+    const keyPrefix = prefix + namePrefix;
+    const keys = await keyValueStore.getKeys();
+    return keys
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => key.slice(keyPrefix.length));
+  }
+
   function remove(name) {
     return keyValueStore.removeMany([prefix + name]);
   }
@@ -111,5 +120,5 @@ export function createLocalStore({ scope, keyValueStore, secretStore, crypto }) 
     await secretStore.remove(secretName);
   }
 
-  return { losses, reportLoss, getCipher, get, getMany, set, remove, erase };
+  return { losses, reportLoss, getCipher, get, getMany, listNames, set, remove, erase };
 }
