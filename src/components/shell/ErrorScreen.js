@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSplashScreenDismissal } from '../../hooks/useSplashScreenDismissal.js';
 import { CrisisHelp } from '../crisis/CrisisHelp.js';
-import { Button, EmptyState, Screen } from '../ui/index.js';
+import { CrisisHelpButton } from '../crisis/CrisisHelpButton.js';
+import { EmptyState, Screen } from '../ui/index.js';
 
 /** Shown when a screen throws or the journal cannot be opened. It needs only the adapters. */
 export function ErrorScreen({ retry }) {
@@ -11,16 +12,8 @@ export function ErrorScreen({ retry }) {
   useSplashScreenDismissal();
   if (isCrisisHelpOpen) return <CrisisHelp onClose={() => setIsCrisisHelpOpen(false)} />;
 
-  const crisisButton = (
-    <Button
-      variant="secondary"
-      icon="help-buoy-outline"
-      label={t('common.crisisHelp')}
-      onPress={() => setIsCrisisHelpOpen(true)}
-    />
-  );
   return (
-    <Screen footer={crisisButton}>
+    <Screen header={<CrisisHelpButton onPress={() => setIsCrisisHelpOpen(true)} />}>
       <EmptyState
         icon="leaf"
         pastel="mint"

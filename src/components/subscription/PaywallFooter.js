@@ -9,19 +9,19 @@ import { SPACING } from '../../theme/metrics.js';
 import { Button, Text } from '../ui/index.js';
 import { useStoreName } from './useStoreName.js';
 
-function MainButton({ offersStatus, status, offer }) {
+function ResumeButton() {
   const { t } = useTranslation();
-  const { checkout, subscription } = useServices();
-  const { isSuspendedOnPlay } = usePlan();
-  const store = useStoreName(isSuspendedOnPlay ? 'playStore' : null);
+  const { subscription } = useServices();
   const [openStoreSettings] = useAction(subscription.openStoreSettings);
+  return <Button label={t('subscription.paywall.suspended.resume')} onPress={openStoreSettings} />;
+}
+
+function PurchaseButton({ offersStatus, status, offer }) {
+  const { t } = useTranslation();
+  const { checkout } = useServices();
+  const store = useStoreName();
   if (isCheckoutBusy(status)) {
     return <Button isLoading label={t(`subscription.paywall.busy.${status}`, { store })} />;
-  }
-  if (isSuspendedOnPlay) {
-    return (
-      <Button label={t('subscription.paywall.resume', { store })} onPress={openStoreSettings} />
-    );
   }
   if (offersStatus === 'loading') {
     return <Button isDisabled label={t('subscription.paywall.busy.loading')} />;
@@ -41,12 +41,17 @@ function MainButton({ offersStatus, status, offer }) {
 export function PaywallFooter({ offersStatus, status, offer }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isSuspendedOnPlay } = usePlan();
   const store = useStoreName();
   return (
     <>
-      <MainButton offersStatus={offersStatus} status={status} offer={offer} />
+      {isSuspendedOnPlay ? (
+        <ResumeButton />
+      ) : (
+        <PurchaseButton offersStatus={offersStatus} status={status} offer={offer} />
+      )}
       <View>
-        {offersStatus === 'ready' && (
+        {offersStatus === 'ready' && !isSuspendedOnPlay && (
           <Text variant="caption" color="textSecondary" align="center" style={styles.terms}>
             {t('subscription.paywall.renewalTerms', { store })}
           </Text>

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { isCheckoutBusy } from '../../services/subscription/createCheckout.js';
 import { SPACING } from '../../theme/metrics.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
-import { Button, Screen, ScreenHeader, Text } from '../ui/index.js';
+import { Banner, Button, Screen, ScreenHeader, Text } from '../ui/index.js';
 import { CheckoutNotice, hasCheckoutNotice } from './CheckoutNotice.js';
 import { OfferList } from './OfferList.js';
 import { PaymentProblemNotice } from './PaymentProblemNotice.js';
@@ -17,7 +17,7 @@ import { PlusHero } from './PlusHero.js';
 export function PaywallOffers({ offersStatus, offers, status }) {
   const { t } = useTranslation();
   const { checkout, haptics } = useServices();
-  const { canRecord } = usePlan();
+  const { canRecord, isSuspendedOnPlay } = usePlan();
   const { isLargeText } = useTheme();
   const scrollRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
@@ -58,13 +58,22 @@ export function PaywallOffers({ offersStatus, offers, status }) {
       {isLargeText && <CheckoutNotice status={status} />}
       <PaymentProblemNotice />
       <PlusHero label={t('subscription.plusName')} title={t('subscription.paywall.title')} />
-      <OfferList
-        offersStatus={offersStatus}
-        offers={offers}
-        selectedId={offer?.id}
-        isDisabled={isBusy}
-        onSelect={selectOffer}
-      />
+      {isSuspendedOnPlay ? (
+        <Banner
+          tone="info"
+          icon="pause-circle-outline"
+          title={t('subscription.paywall.suspended.title')}
+          message={t('subscription.paywall.suspended.message')}
+        />
+      ) : (
+        <OfferList
+          offersStatus={offersStatus}
+          offers={offers}
+          selectedId={offer?.id}
+          isDisabled={isBusy}
+          onSelect={selectOffer}
+        />
+      )}
       {!hasNotice && (
         <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
           {t(`subscription.allowance.${canRecord ? 'description' : 'spent'}`)}{' '}

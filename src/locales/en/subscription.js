@@ -47,7 +47,11 @@ export const subscription = {
       yearly: 'Subscribe for {{price}} a year',
       monthly: 'Subscribe for {{price}} a month',
     },
-    resume: 'Resume Plus in {{store}}',
+    suspended: {
+      title: 'You already have a subscription',
+      message: 'Resume it in Google Play, so that you’re never billed for two.',
+      resume: 'Resume Plus in Google Play',
+    },
     renewalTerms:
       'Renews automatically until you cancel it in your subscription settings in {{store}}.',
     terms: 'Terms',
