@@ -63,7 +63,8 @@ function isNegated(words, { label, startIndex }) {
 function isAnsweredWithNo(words, { startIndex, endIndex }) {
   const precedingWords = words.slice(Math.max(0, startIndex - QUESTION_WORD_COUNT), startIndex);
   const question = precedingWords.slice(precedingWords.lastIndexOf(SENTENCE_END) + 1);
-  if (!question.some((word) => QUESTION_WORDS.has(word)) || question.includes('i')) return false;
+  const isAboutSpeaker = question.includes('i') || question.includes('im');
+  if (!question.some((word) => QUESTION_WORDS.has(word)) || isAboutSpeaker) return false;
 
   const followingWords = words.slice(endIndex, endIndex + QUESTION_WORD_COUNT);
   const answerIndex = endIndex + followingWords.indexOf(SENTENCE_END) + 1;
