@@ -4,6 +4,7 @@ export { Card } from './Card.js';
 export { CheckboxCard } from './CheckboxCard.js';
 export { Chip } from './Chip.js';
 export { DateTimeRow } from './DateTimeRow.js';
+export { DeleteRow } from './DeleteRow.js';
 export { EmptyState } from './EmptyState.js';
 export { HaloIcon } from './HaloIcon.js';
 export { HeroCard } from './HeroCard.js';
