@@ -18,7 +18,9 @@ beforeAll(async () => {
   ({ page, setScreen } = await openPreview(browser));
   await page.evaluate(async () => {
     await afterword.signIn();
-    await afterword.services.preferences.update({ textScale: 2 });
+    const { appointments, preferences } = afterword.services;
+    await appointments.createSchedule({ therapistLabel: 'Dr. K', weekday: 4, time: '16:00' });
+    await preferences.update({ textScale: 2 });
   });
   await page.getByText('Record your first session').waitFor();
 }, SET_UP_TIMEOUT_MS);
@@ -53,8 +55,8 @@ async function listUnusableControls(role, names) {
 }
 
 /** The keyboard opens after the form. A field scrolls by itself, which keeps its caret in view. */
-async function typeWithKeyboard(name) {
-  await page.getByRole('textbox', { name, exact: true }).fill(LONG_TEXT);
+async function typeWithKeyboard(name, text = LONG_TEXT) {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
   await setScreen(ABOVE_KEYBOARD);
 }
 
@@ -84,4 +86,20 @@ test('above the keyboard, new homework shows its text and Save', async () => {
 
   expect(await listUnusableControls('textbox', ['What do you want to try?'])).toEqual([]);
   expect(await listUnusableControls('button', ['Save'])).toEqual([]);
+});
+
+test('above the keyboard, the recap shows its notes', async () => {
+  await openScreen('/recap');
+
+  await typeWithKeyboard('Your notes');
+
+  expect(await listUnusableControls('textbox', ['Your notes'])).toEqual([]);
+});
+
+test('above the keyboard, the editor shows the offer of support', async () => {
+  await openScreen('/reflection/new');
+
+  await typeWithKeyboard('Your reflection', 'Sometimes I want to kill myself.');
+
+  expect(await listUnusableControls('button', ['Get support', 'Save'])).toEqual([]);
 });

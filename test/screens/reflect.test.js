@@ -52,6 +52,15 @@ test('a dismissed prompt returns with Undo', async () => {
   expect(await screen.findByText(PROMPT_TEXT)).toBeOnTheScreen();
 });
 
+test('a session note can be written without opening Record', async () => {
+  await renderApp(phone, '/reflect');
+  await press('Session note');
+
+  await saveText(WORK_TEXT);
+
+  expect(await getReflections()).toMatchObject([{ kind: 'sessionNote' }]);
+});
+
 test('an edit replaces the text', async () => {
   await openSavedReflection();
   await press('Edit');

@@ -53,7 +53,7 @@ export const scenes = {
     await fillEditor(page, 'This week was too much. Sometimes I think about ending my life.');
     await page.waitForTimeout(1_000);
     await capture('crisis-card');
-    await capture('crisis-card-keyboard', { height: 320 });
+    await capture('crisis-card-keyboard', { height: 420 });
     await press('Not now');
     await capture('editor-keyboard', { height: 320 });
   },

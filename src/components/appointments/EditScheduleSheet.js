@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useScheduleForm } from '../../hooks/appointments/useScheduleForm.js';
 import { EditSheet } from '../sessions/EditSheet.js';
-import { ListRow, SegmentedControl, TextField } from '../ui/index.js';
+import { DeleteRow, SegmentedControl, TextField } from '../ui/index.js';
 import { StartFields } from './StartFields.js';
 
 /** Edits `appointment`, or without one adds an appointment. */
@@ -53,13 +53,7 @@ export function EditScheduleSheet({ appointment, defaultLabel }) {
           onChange={changeFields}
         />
         {appointment && (
-          <ListRow
-            icon="trash-outline"
-            title={t('appointments.remove.action')}
-            isDestructive
-            trailing={null}
-            onPress={removeSchedule}
-          />
+          <DeleteRow title={t('appointments.remove.action')} onPress={removeSchedule} />
         )}
       </View>
     </EditSheet>

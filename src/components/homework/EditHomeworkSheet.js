@@ -9,7 +9,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { EditSheet } from '../sessions/EditSheet.js';
-import { DateTimeRow, ListRow, SheetTextArea, SwitchRow } from '../ui/index.js';
+import { DateTimeRow, DeleteRow, SheetTextArea, SwitchRow } from '../ui/index.js';
 
 const DEFAULT_DUE_DAY_COUNT = 7;
 
@@ -65,15 +65,7 @@ export function EditHomeworkSheet({ item, nextAppointmentDate }) {
             onChange={setDueDate}
           />
         )}
-        {item && (
-          <ListRow
-            icon="trash-outline"
-            title={t('homework.form.remove')}
-            isDestructive
-            trailing={null}
-            onPress={removeItem}
-          />
-        )}
+        {item && <DeleteRow title={t('homework.form.remove')} onPress={removeItem} />}
       </View>
     </EditSheet>
   );

@@ -5,21 +5,13 @@ import { useOpenedRecord } from '../../hooks/useOpenedRecord.js';
 import { useServices } from '../../hooks/useServices.js';
 import { getNoteDraftId } from '../../services/mood/noteDraftIds.js';
 import { NotFoundSheet } from '../shell/NotFoundSheet.js';
-import { ListRow } from '../ui/index.js';
+import { DeleteRow } from '../ui/index.js';
 import { MoodFormSheet } from './MoodFormSheet.js';
 
-function DeleteRow({ entry }) {
+function DeleteEntryRow({ entry }) {
   const { t } = useTranslation();
   const deleteEntry = useEntryDeletion(entry);
-  return (
-    <ListRow
-      icon="trash-outline"
-      title={t('mood.form.delete')}
-      isDestructive
-      trailing={null}
-      onPress={deleteEntry}
-    />
-  );
+  return <DeleteRow title={t('mood.form.delete')} onPress={deleteEntry} />;
 }
 
 /** Edits the entry `entryId`. `isNoteOnly` leaves out the day, the time and Delete. */
@@ -51,7 +43,7 @@ export function EditEntrySheet({ entryId, isNoteOnly }) {
       isNoteFocused={isNoteOnly}
       onSave={({ changes }) => mood.updateEntry(entry, changes)}
     >
-      {!isNoteOnly && <DeleteRow entry={entry} />}
+      {!isNoteOnly && <DeleteEntryRow entry={entry} />}
     </MoodFormSheet>
   );
 }

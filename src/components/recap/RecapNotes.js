@@ -3,9 +3,10 @@ import { getRecapId } from 'afterword-functions/domain/recap';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRecapNotes } from '../../hooks/recap/useRecapNotes.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useIsHeightCompact } from '../../hooks/useIsHeightCompact.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createEmptyRecap } from '../../services/recaps/createRecapNotes.js';
@@ -33,27 +34,31 @@ function PreviousNotes({ previousOccurrence, occurrence }) {
   );
 }
 
-function NotesField({ recap, ...props }) {
+function NotesField({ recap, onLayout, onFocus, onBlur }) {
   const { t } = useTranslation();
+  const isCompact = useIsHeightCompact();
   const { text, hasFailed, changeText } = useRecapNotes(recap);
   return (
-    <TextField
-      label={t('recap.notes.title')}
-      isLabelHidden
-      placeholder={t('recap.notes.placeholder')}
-      value={text}
-      hint={text === '' ? undefined : t('recap.notes.saved')}
-      error={hasFailed ? t('recap.notes.saveFailed') : undefined}
-      characterLimit={MAX_NOTES_LENGTH}
-      multiline
-      inputStyle={styles.input}
-      onChangeText={changeText}
-      {...props}
-    />
+    <View onLayout={onLayout}>
+      <TextField
+        label={t('recap.notes.title')}
+        isLabelHidden
+        placeholder={t('recap.notes.placeholder')}
+        value={text}
+        hint={text === '' ? undefined : t('recap.notes.saved')}
+        error={hasFailed ? t('recap.notes.saveFailed') : undefined}
+        characterLimit={MAX_NOTES_LENGTH}
+        multiline
+        inputStyle={[styles.input, isCompact && styles.compactInput]}
+        onChangeText={changeText}
+        onFocus={onFocus}
+        onBlur={onBlur}
+      />
+    </View>
   );
 }
 
-export function RecapNotes({ occurrence, previousOccurrence, onFocus, onBlur }) {
+export function RecapNotes({ occurrence, previousOccurrence, fieldProps }) {
   const { t } = useTranslation();
   const recap = useRecord('recaps', getRecapId(occurrence));
   return (
@@ -65,11 +70,7 @@ export function RecapNotes({ occurrence, previousOccurrence, onFocus, onBlur }) 
       {recap === undefined ? (
         <SkeletonCard />
       ) : (
-        <NotesField
-          recap={recap ?? createEmptyRecap(occurrence)}
-          onFocus={onFocus}
-          onBlur={onBlur}
-        />
+        <NotesField recap={recap ?? createEmptyRecap(occurrence)} {...fieldProps} />
       )}
     </>
   );
@@ -77,4 +78,6 @@ export function RecapNotes({ occurrence, previousOccurrence, onFocus, onBlur }) 
 
 const styles = StyleSheet.create({
   input: { borderRadius: RADIUS.large },
+  // Long notes scroll inside the field, so that the caret stays above the keyboard.
+  compactInput: { maxHeight: 168 },
 });

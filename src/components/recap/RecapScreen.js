@@ -1,8 +1,9 @@
 import { countDaysBetween } from 'afterword-functions/domain/localDates';
 import { isRecapDue } from 'afterword-functions/domain/recap';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOccurrenceFormat } from '../../hooks/appointments/useOccurrenceFormat.js';
+import { useFieldAboveKeyboard } from '../../hooks/recap/useFieldAboveKeyboard.js';
 import { useRecapView } from '../../hooks/recap/useRecapView.js';
 import { useNow, useToday } from '../../hooks/useNow.js';
 import { useRefresh } from '../../hooks/useRefresh.js';
@@ -22,31 +23,23 @@ export function RecapScreen({ occurrence }) {
   const view = useRecapView(occurrence);
   const now = useNow();
   const [isDue] = useState(() => isRecapDue({ occurrence, now }));
-  const [isEditing, setIsEditing] = useState(false);
-  const scrollRef = useRef(null);
+  const { scrollProps, fieldProps } = useFieldAboveKeyboard();
   const dayCount = countDaysBetween(useToday(), occurrence.date);
   const headingKey = HEADING_KEYS_BY_DAY_COUNT[Math.max(dayCount, 0)] ?? 'later';
   const day = formatLocalDate(occurrence.date, dayCount < 7 ? 'EEEE' : 'MMMM d');
-
-  // The keyboard shrinks the screen, which would leave the last field behind it.
-  function revealNotes() {
-    if (isDue && isEditing) scrollRef.current.scrollToEnd();
-  }
 
   const notes = view && (
     <RecapNotes
       previousOccurrence={view.previousOccurrence}
       occurrence={occurrence}
-      onFocus={() => setIsEditing(true)}
-      onBlur={() => setIsEditing(false)}
+      fieldProps={fieldProps}
     />
   );
   return (
     <Screen
-      ref={scrollRef}
       header={<ScreenHeader title={t('recap.title')} />}
       refresh={useRefresh()}
-      onLayout={revealNotes}
+      {...scrollProps}
     >
       <PageIntro
         title={t(`recap.heading.${headingKey}`)}

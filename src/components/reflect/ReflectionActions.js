@@ -4,7 +4,7 @@ import { useIsInNextRecap } from '../../hooks/reflect/useIsInNextRecap.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
-import { ListGroup, ListRow, SwitchRow } from '../ui/index.js';
+import { DeleteRow, ListGroup, SwitchRow } from '../ui/index.js';
 
 export function ReflectionActions({ reflection, onDelete }) {
   const { t } = useTranslation();
@@ -23,13 +23,7 @@ export function ReflectionActions({ reflection, onDelete }) {
         isOn={isInNextRecap}
         onChange={setBringUp}
       />
-      <ListRow
-        icon="trash-outline"
-        title={t('common.delete')}
-        isDestructive
-        trailing={null}
-        onPress={onDelete}
-      />
+      <DeleteRow title={t('common.delete')} onPress={onDelete} />
     </ListGroup>
   );
 }

@@ -23,7 +23,7 @@ export const sleep = {
     average: '{{duration}} on average, last 7 nights',
     hours: '{{hours, number}} h',
     noSleep: 'No sleep recorded',
-    empty: 'Your nights appear here once {{provider}} has them.',
+    empty: '{{provider}} has no sleep for these nights.',
     failed: 'Couldn’t read {{provider}} just now. Your journal isn’t affected.',
     findings: {
       higher: 'In the last four weeks, your days tended to feel better after longer nights.',
