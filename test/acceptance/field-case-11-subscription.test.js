@@ -93,3 +93,16 @@ describe('after a renewal fails', () => {
     await waitFor(() => expect(phone.services.records.isDeleted('sessions', sessionId)).toBe(true));
   });
 });
+
+test('a subscription that is paused on Google Play is resumed there, not bought again', async () => {
+  const subscription = { store: 'playStore', planId: 'monthly', status: 'paused', expiresAt: null };
+  await emulatorAdmin.writeRecords(phone.services.uid, 'profile', [{ subscription }]);
+  await phone.services.sync.pull(['profile']);
+  await renderApp(phone, '/record');
+
+  await press('Resume Plus in Google Play');
+
+  expect(phone.adapters.linking.openedUrls).toEqual([
+    'https://play.google.com/store/account/subscriptions',
+  ]);
+});

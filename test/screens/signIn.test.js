@@ -121,3 +121,22 @@ test('a refused session leads to sign-in, after which queued work syncs', async 
   expect(await records.getAll('reflections')).toMatchObject([{ body: 'queued', revision: 1 }]);
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
+
+test('Back in the time zone list returns to the answers of onboarding', async () => {
+  const phone = await launchSignedInPhone({ isOnboarded: false });
+  await renderApp(phone);
+  await typeText('What do you call your therapist?', 'Dr. K');
+  await press(/Time zone/);
+
+  await act(async () => phone.adapters.backButton.press());
+
+  expect(await screen.findByDisplayValue('Dr. K')).toBeOnTheScreen();
+});
+
+test('crisis help opens during onboarding', async () => {
+  await renderApp(await launchSignedInPhone({ isOnboarded: false }));
+
+  await press('Crisis help');
+
+  expect(await screen.findByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+});
