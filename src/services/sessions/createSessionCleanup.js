@@ -1,9 +1,11 @@
+import {
+  ACCEPTED_HOMEWORK_STATUSES,
+  EMPTY_RECAP_FIELDS,
+} from 'afterword-functions/domain/sessionDeletion';
 import pLimit from 'p-limit';
 import { getEntryId } from '../records/outboxEntries.js';
 
 const DERIVED_COLLECTIONS = ['keyMoments', 'topicMentions', 'prompts', 'homework', 'recaps'];
-const ACCEPTED_HOMEWORK_STATUSES = ['open', 'done'];
-const EMPTY_RECAP_FIELDS = { summary: null, bringUp: [], sessionIds: [], generatedAt: null };
 
 function isRestoring({ isSyncing, isRestored }) {
   return isSyncing && !isRestored;
