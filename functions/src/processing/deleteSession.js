@@ -1,9 +1,7 @@
+import { ACCEPTED_HOMEWORK_STATUSES, EMPTY_RECAP_FIELDS } from '../../domain/sessionDeletion.js';
 import { addSyncFields, createTombstone, getUserRef } from '../firestore/userRecords.js';
 import { assertUserExists } from './processingErrors.js';
 import { getChunksRef, getSessionRef } from './sessionRefs.js';
-
-const ACCEPTED_HOMEWORK_STATUSES = ['open', 'done'];
-const EMPTY_RECAP_FIELDS = { summary: null, bringUp: [], sessionIds: [], generatedAt: null };
 
 function writeSessionTombstone(firestore, sessionKey) {
   return firestore.runTransaction(async (transaction) => {
