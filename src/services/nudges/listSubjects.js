@@ -1,4 +1,7 @@
-import { canResurfaceHomework } from 'afterword-functions/domain/resurfacing';
+import {
+  canResurfaceHomework,
+  recordMentionsSelfHarm,
+} from 'afterword-functions/domain/resurfacing';
 import { mentionsSelfHarm } from 'afterword-functions/domain/selfHarm';
 import { sortNewestFirst } from 'afterword-functions/domain/sorting';
 import { listOpenPrompts } from '../prompts/openPrompts.js';
@@ -14,16 +17,6 @@ export const SUBJECT_COLLECTIONS = [
   'topicMentions',
   'topics',
 ];
-
-/** Records are immutable, so a long reflection is read once however often nudges are planned. */
-const selfHarmByReflection = new WeakMap();
-
-function isSelfHarmMentioned(reflection) {
-  if (!selfHarmByReflection.has(reflection)) {
-    selfHarmByReflection.set(reflection, mentionsSelfHarm(reflection.body));
-  }
-  return selfHarmByReflection.get(reflection);
-}
 
 function listHomeworkSubjects({ homework, sessions }) {
   return sortNewestFirst(
@@ -54,7 +47,7 @@ function listRecentTopics({ sessions, reflections, topicMentions, topics }, sinc
   );
   const canContribute = (sourceId) =>
     sessionIds.has(sourceId) ||
-    (reflectionsById.has(sourceId) && !isSelfHarmMentioned(reflectionsById.get(sourceId)));
+    (reflectionsById.has(sourceId) && !recordMentionsSelfHarm(reflectionsById.get(sourceId)));
 
   const mentions = topicMentions.filter(({ at }) => at >= since);
   const topicIds = new Set();
