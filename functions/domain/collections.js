@@ -91,7 +91,7 @@ export const COLLECTIONS = {
       quote: shortTextSchema,
       note: shortTextSchema,
       source: z.enum(['analysis', 'marker', 'transcript']),
-      rank: z.int().min(0).max(10_000),
+      rank: z.number().int().min(0).max(10_000),
       bringUpAt: allowNull(instantSchema),
       createdAt: instantSchema,
     },

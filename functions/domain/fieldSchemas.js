@@ -4,13 +4,13 @@ import { countCharacters } from './limits.js';
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'must be a record ID');
 
 /** A UTC instant as written by `Date.prototype.toISOString`, so instants sort as strings. */
-export const instantSchema = z.iso.datetime({ precision: 3 });
+export const instantSchema = z.string().datetime({ precision: 3 });
 
 /** A calendar day, `YYYY-MM-DD`, with no time zone. */
-export const localDateSchema = z.iso.date();
+export const localDateSchema = z.string().date();
 
 /** A wall-clock time, `HH:mm`. */
-export const localTimeSchema = z.iso.time({ precision: -1 });
+export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm');
 
 export const timeZoneSchema = z.string().regex(/^[\w+\-/]{1,64}$/, 'must be an IANA time zone');
 

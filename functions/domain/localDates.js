@@ -1,19 +1,11 @@
-import { tzOffset } from '@date-fns/tz';
+import { getOffsetMs } from './timeZoneOffsets.js';
 
-const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
-
-function getOffsetMs(instant, timeZone) {
-  const offsetMinutes = tzOffset(timeZone, new Date(instant));
-  if (Number.isNaN(offsetMinutes)) {
-    throw new RangeError(`instant ${instant} or timeZone ${timeZone} is invalid`);
-  }
-  return offsetMinutes * MINUTE_MS;
-}
 
 /** Returns `YYYY-MM-DDTHH:mm…` as shown by clocks in `timeZone`. */
 function formatWallClock(instant, timeZone) {
-  return new Date(new Date(instant).getTime() + getOffsetMs(instant, timeZone)).toISOString();
+  const timeMs = new Date(instant).getTime();
+  return new Date(timeMs + getOffsetMs(timeMs, timeZone)).toISOString();
 }
 
 /** Returns the calendar day, `YYYY-MM-DD`, of a Date or ISO string in `timeZone`. */
@@ -29,7 +21,7 @@ export function getLocalTime(instant, timeZone) {
 /**
  * Returns the Date at which clocks in `timeZone` show `localDate` and `localTime`.
  * A time inside a daylight-saving gap moves forward by the length of the gap, and a repeated time
- * is its first occurrence. TZDate is not used, because it resolves both differently by zone.
+ * is its first occurrence.
  */
 export function getInstant({ localDate, localTime = '00:00', timeZone }) {
   const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);

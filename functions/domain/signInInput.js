@@ -20,7 +20,7 @@ export const emailSchema = z
   .string()
   .max(MAX_INPUT_LENGTH)
   .transform((text) => removeFormatting(text).toLowerCase())
-  .pipe(z.email());
+  .pipe(z.string().email());
 
 export const codeSchema = z
   .string()

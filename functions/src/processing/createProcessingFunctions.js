@@ -19,8 +19,10 @@ const MAX_MARKER_COUNT = 1_000;
 const TRANSCRIBER_OPTIONS = { memory: '2GiB', cpu: 2, concurrency: 1 };
 
 function createIntegerSchema(maxValue) {
-  const error = ({ input }) => `must be an integer from 0 to ${maxValue}, received ${input}`;
-  return z.int({ error }).min(0, { error }).max(maxValue, { error });
+  const errorMap = (issue, { data }) => ({
+    message: `must be an integer from 0 to ${maxValue}, received ${data}`,
+  });
+  return z.number({ errorMap }).int().min(0).max(maxValue);
 }
 
 // The IDs of derived records append a suffix to the session ID and must remain record IDs.

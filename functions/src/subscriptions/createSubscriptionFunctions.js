@@ -14,7 +14,7 @@ const PLAY_TOPIC = 'play-billing';
 const purchaseSchema = z.strictObject({
   store: z.enum(STORE_IDS),
   purchaseToken: z.string().regex(/^\w[\w.:-]{0,2047}$/, 'must be a purchase token'),
-  accountToken: z.uuid().nullable(),
+  accountToken: z.string().uuid().nullable(),
 });
 
 const transactionSchema = z.object({
