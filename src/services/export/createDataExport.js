@@ -21,8 +21,9 @@ const IDLE_STATE = { status: 'idle', percent: 0, manifest: null, byteCount: 0 };
  * ready, `manifest` and `byteCount`.
  */
 export function createDataExport(dependencies) {
-  const { sync, lock, localRecordings, accountStore, getTimeZone } = dependencies;
+  const { sync, lock, recording, localRecordings, accountStore, getTimeZone } = dependencies;
   const { fileSystem, sharing, network, appState, clock, crypto, logger } = dependencies;
+  const { keepAwake } = dependencies;
   const store = createStore(() => IDLE_STATE);
   let currentJob = null;
 
@@ -107,6 +108,16 @@ export function createDataExport(dependencies) {
     if (appState.getState() !== 'active' || lock.store.getState().isLocked) return;
     await share().catch(logger.error);
   }
+
+  /** A screen that locks would suspend the export. During a recording the recorder owns the setting. */
+  function updateKeepAwake({ status }, previousState) {
+    const isRunning = status === 'running';
+    const hasChanged = isRunning !== (previousState.status === 'running');
+    if (!hasChanged || recording.store.getState().status !== 'idle') return;
+    keepAwake.setActive(isRunning).catch(logger.error);
+  }
+
+  store.subscribe(updateKeepAwake);
 
   function stop() {
     currentJob = null;

@@ -190,6 +190,16 @@ test('a cancelled export shares nothing and leaves no file', async () => {
   expect(listExportPaths(phone)).toEqual([]);
 });
 
+test('the screen stays awake only while the export runs', async () => {
+  const { dataExport, keepAwake } = (await launchOfflinePhone()).services;
+
+  const running = dataExport.run({ includesAudio: false });
+  const isActiveDuringExport = keepAwake.isActive;
+  await running;
+
+  expect([isActiveDuringExport, keepAwake.isActive]).toEqual([true, false]);
+});
+
 test('the next launch removes an archive that was left behind', async () => {
   const phone = await launchOfflinePhone();
   await exportArchive(phone);
