@@ -241,6 +241,17 @@ test('a session deleted offline leaves the Sessions tab', async () => {
   expect(await screen.findByText('Your sessions will gather here')).toBeOnTheScreen();
 });
 
+test('a phone that is still restoring does not claim to have no sessions', async () => {
+  const phone = await launchSignedInPhone();
+  await renderApp(phone, '/sessions');
+  await screen.findByText('Your sessions will gather here');
+  await act(async () => phone.adapters.network.setOnline(false));
+
+  await act(() => phone.services.sync.refetch('sessions'));
+
+  expect(screen.queryByText('Your sessions will gather here')).toBeNull();
+});
+
 test('a recording past the allowance plays and leads to the paywall', async () => {
   const phone = await launchSignedInPhone({ profile: { freeSecondsUsed: 7_200 } });
   await renderApp(phone, `/session/${await recordSession(phone, 5)}`);
