@@ -1,6 +1,7 @@
 import { createDelays } from './createDelays.js';
 
-const MAX_RUNNING_COUNTS = { create: 1, upload: 2, transcribe: 4, finish: 1, analyze: 1 };
+/** The server runs one instance for each transcription, and all write to one session document. */
+const MAX_RUNNING_COUNTS = { create: 1, upload: 2, transcribe: 6, finish: 1, analyze: 1 };
 
 function getTaskKey({ sessionId, kind, chunkIndex }) {
   return `${sessionId}/${kind}/${chunkIndex}`;

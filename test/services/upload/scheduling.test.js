@@ -113,12 +113,12 @@ describe('createTaskScheduler', () => {
     expect(starts.filter(({ atSec }) => atSec === 2)).toHaveLength(1);
   });
 
-  test('at most four chunks are transcribed at once', () => {
+  test('at most six chunks are transcribed at once', () => {
     const runTask = () => new Promise(() => {});
 
     const { starts } = startScheduler({ kind: 'transcribe', taskCount: 50, runTask });
 
-    expect(starts).toHaveLength(4);
+    expect(starts).toHaveLength(6);
   });
 
   test('resume ends the delay', async () => {
