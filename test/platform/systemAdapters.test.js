@@ -2,6 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import NetInfo from '@react-native-community/netinfo';
 import { render } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { getCalendars } from 'expo-localization';
 import { Appearance, BackHandler, Platform } from 'react-native';
 import { backButton } from '../../src/platform/backButton.js';
 import { colorScheme } from '../../src/platform/colorScheme.js';
@@ -22,9 +23,7 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: 'Asia/Kathmandu', uses24hourClock: null }],
-}));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
 function renderPicker(props) {
   render(<DateTimePicker onClose={jest.fn()} {...props} />);
@@ -50,8 +49,14 @@ test('the reachability probe to a third party is turned off', () => {
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
-test("the time zone is the phone's own", () => {
-  expect(locale.getTimeZone()).toBe('Asia/Kathmandu');
+test.each([
+  ['Asia/Kathmandu', 'Asia/Kathmandu'],
+  ['Mars/Olympus', 'UTC'],
+  [null, 'UTC'],
+])('a phone zone of %s is read as %s', (timeZone, expected) => {
+  getCalendars.mockReturnValue([{ timeZone }]);
+
+  expect(locale.getTimeZone()).toBe(expected);
 });
 
 test('a success haptic is the success notification', () => {
