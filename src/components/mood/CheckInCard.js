@@ -11,15 +11,20 @@ import { CheckInResponse } from './CheckInResponse.js';
 import { FacePicker } from './FacePicker.js';
 import { NoteCrisisCard } from './NoteCrisisCard.js';
 
+/** A repeated tap is ignored: it would replace the entry with a copy, which Undo would then keep. */
+const REPEAT_WINDOW_MS = 60_000;
+
 /** Logs a face with one tap. */
 export function CheckInCard() {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const { mood } = useServices();
+  const { mood, clock } = useServices();
   const router = useRouter();
   const { entry, replacedEntry } = useRecentCheckIn();
-  // A repeated tap would replace the entry with its own copy, and Undo would then keep it.
-  const [checkIn] = useAction((face) => face !== entry?.face && mood.checkIn({ face }));
+  const [checkIn] = useAction(async (face) => {
+    const isRepeat = face === entry?.face && clock.now() - Date.parse(entry.at) < REPEAT_WINDOW_MS;
+    if (!isRepeat) await mood.checkIn({ face });
+  });
   return (
     <>
       <Card style={styles.card}>
