@@ -22,7 +22,8 @@ export function CheckInCard() {
   const router = useRouter();
   const { entry, replacedEntry } = useRecentCheckIn();
   const [checkIn] = useAction(async (face) => {
-    const isRepeat = face === entry?.face && clock.now() - Date.parse(entry.at) < REPEAT_WINDOW_MS;
+    const isRepeat =
+      face === entry?.face && Math.abs(clock.now() - Date.parse(entry.at)) < REPEAT_WINDOW_MS;
     if (!isRepeat) await mood.checkIn({ face });
   });
   return (
