@@ -1,5 +1,6 @@
 import { accelerometer } from './accelerometer.js';
 import { createHomeScreen } from '../widgets/createHomeScreen.js';
+import { Switch } from 'react-native';
 import { appState } from './appState.js';
 import { audioPlayer } from './audioPlayer.js';
 import { backButton } from './backButton.js';
@@ -52,6 +53,7 @@ export function createDeviceAdapters() {
     recorder,
     screenPrivacy,
     secretStore,
+    Switch,
     sharing,
     speechRecognizer,
   };

@@ -30,7 +30,7 @@ export function createFakeRecorder({ fileSystem, clock }) {
 
   async function prepareCapture({ onEnd }) {
     if (!recorder.isMicrophoneAvailable) throw new Error('Failed to configure audio session');
-    const path = `document/Audio/recording-${crypto.randomUUID()}.${source.format}`;
+    const path = `${recorder.captureDirectory}/recording-${crypto.randomUUID()}.${source.format}`;
     fileSystem.writeBytes(path, source.header);
     current = { path, onEnd, isRecording: false };
     return {
@@ -50,6 +50,7 @@ export function createFakeRecorder({ fileSystem, clock }) {
   }
 
   const recorder = {
+    captureDirectory: 'document/Audio',
     getFormat: () => source.format,
     requestPermission: async () => recorder.isPermissionGranted,
     prepareCapture,

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
+import { Switch } from 'react-native';
 import { AppRoot } from '../../src/components/shell/AppRoot.js';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker.js';
 import { stopPhones } from './phones.js';
@@ -22,7 +23,11 @@ export async function navigate(url) {
 
 /** Renders the real routes on a phone from test/support/phones.js, and opens `url`. */
 export async function renderApp(phone, url) {
-  const getServices = async () => ({ ...phone.appServices, DateTimePicker: FakeDateTimePicker });
+  const getServices = async () => ({
+    ...phone.appServices,
+    DateTimePicker: FakeDateTimePicker,
+    Switch,
+  });
   render(<AppRoot adapters={phone.adapters} getServices={getServices} routes={routes} />);
   // Inside act, an error in the first render of the routes fails the test with its own message.
   await act(getServices);

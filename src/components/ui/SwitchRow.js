@@ -1,10 +1,12 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices.js';
 import { useTheme } from '../../theme/ThemeProvider.js';
 import { ListRow } from './ListRow.js';
 
 /** A ListRow with the platform's switch. The whole row is the control. */
 export function SwitchRow({ isOn, onChange, title, ...props }) {
   const { colors } = useTheme();
+  const { Switch } = useServices();
   return (
     <ListRow
       role="switch"

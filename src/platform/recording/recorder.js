@@ -41,7 +41,9 @@ async function requestBackgroundRecording() {
   return (await requestNotificationPermissionsAsync()).granted;
 }
 
-/** expo-audio writes to `<document>/ExpoAudio` on iOS and `<document>/Audio` on Android. */
+/** expo-audio chooses this directory and the name of each file. */
+const CAPTURE_DIRECTORY = Platform.select({ ios: 'document/ExpoAudio', android: 'document/Audio' });
+
 function getCapturePath(uri) {
   return ['document', ...uri.split('/').slice(-2)].join('/');
 }
@@ -128,6 +130,7 @@ async function prepareCapture({ onEnd }) {
 }
 
 export const recorder = {
+  captureDirectory: CAPTURE_DIRECTORY,
   getFormat: () => RECORDING_OPTIONS.extension.slice(1),
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
   prepareCapture,

@@ -32,6 +32,7 @@ export function isUserLost({ isKeyLost, corruptNames }) {
 export async function createRecovery(dependencies) {
   const { localStore, deviceStore, userPreferences, localRecordings, drafts, logger } =
     dependencies;
+  const { fileSystem, recorder } = dependencies;
   const runExclusively = pLimit(1);
   const reportedKinds = new Set();
 
@@ -53,6 +54,8 @@ export async function createRecovery(dependencies) {
     // No key can open these files again.
     localRecordings.erase();
     drafts.erase();
+    // The row that named a capture file is gone, and its audio must not stay in plaintext.
+    fileSystem.removeDirectory(recorder.captureDirectory);
   }
   await saveLosses();
   const unsubscribe = localStore.losses.subscribe(saveLosses);

@@ -119,3 +119,15 @@ test('files that lost their key are removed', async () => {
 
   expect(fileSystem.listPaths('document')).toEqual([]);
 });
+
+test('a plaintext capture file is removed when its key is lost in a crash', async () => {
+  const phone = await launchPhoneWithUnsentText();
+  const { uid, recording, recorder, fileSystem, secretStore } = phone.services;
+  await recording.begin();
+  recorder.recordFor(5);
+  secretStore.values.delete(`key.${uid}`);
+
+  await phone.restart();
+
+  expect(fileSystem.listPaths('document')).toEqual([]);
+});
