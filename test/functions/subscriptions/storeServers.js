@@ -5,7 +5,7 @@ import { createAppStoreClient } from 'afterword-functions/src/subscriptions/crea
 import { createPlayStoreClient } from 'afterword-functions/src/subscriptions/createPlayStoreClient';
 import { jwtVerify, SignJWT } from 'jose';
 
-export const APP_ID = 'com.example.afterword';
+const APP_ID = 'com.example.afterword';
 const PLAY_ACCESS_TOKEN = 'play-access-token';
 const PLAY_PATH = new RegExp(
   `^/androidpublisher/v3/applications/${APP_ID}/purchases/` +
