@@ -241,6 +241,16 @@ describe('the recap', () => {
     expect(await screen.findByText('Nothing new since last session')).toBeOnTheScreen();
   });
 
+  test('leaving notes that are too long to save asks first', async () => {
+    await openApp('/recap');
+    await typeText('Your notes', 'a'.repeat(20_001));
+
+    await press('Back');
+    await press('Keep writing');
+
+    expect(await screen.findByDisplayValue('a'.repeat(20_001))).toBeOnTheScreen();
+  });
+
   test('notes from last time can be kept', async () => {
     const recap = {
       id: 'weekly_2027-05-06',

@@ -7,8 +7,7 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { hasPendingBreak } from '../../services/appointments/scheduleOverview.js';
-import { EditSheet } from '../sessions/EditSheet.js';
-import { DateTimeRow, ListRow, SwitchRow, Text } from '../ui/index.js';
+import { DateTimeRow, EditSheet, ListRow, SwitchRow, Text } from '../ui/index.js';
 
 const DEFAULT_BREAK_DAY_COUNT = 14;
 

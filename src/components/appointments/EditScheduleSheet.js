@@ -3,8 +3,7 @@ import { countCharacters, MAX_LABEL_LENGTH } from 'afterword-functions/domain/li
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useScheduleForm } from '../../hooks/appointments/useScheduleForm.js';
-import { EditSheet } from '../sessions/EditSheet.js';
-import { DeleteRow, SegmentedControl, TextField } from '../ui/index.js';
+import { DeleteRow, EditSheet, SegmentedControl, TextField } from '../ui/index.js';
 import { StartFields } from './StartFields.js';
 
 /** Edits `appointment`, or without one adds an appointment. */

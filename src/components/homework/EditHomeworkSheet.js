@@ -8,8 +8,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useToday } from '../../hooks/useNow.js';
 import { useServices } from '../../hooks/useServices.js';
-import { EditSheet } from '../sessions/EditSheet.js';
-import { DateTimeRow, DeleteRow, SheetTextArea, SwitchRow } from '../ui/index.js';
+import { DateTimeRow, DeleteRow, EditSheet, SheetTextArea, SwitchRow } from '../ui/index.js';
 
 const DEFAULT_DUE_DAY_COUNT = 7;
 

@@ -2,8 +2,7 @@ import { countCharacters, MAX_SHORT_TEXT_LENGTH } from 'afterword-functions/doma
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices.js';
-import { TextField } from '../ui/index.js';
-import { EditSheet } from './EditSheet.js';
+import { EditSheet, TextField } from '../ui/index.js';
 
 export function EditMomentSheet({ moment }) {
   const { t } = useTranslation();

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionTitles } from '../../hooks/sessions/useSessionTitles.js';
 import { useServices } from '../../hooks/useServices.js';
-import { TextField } from '../ui/index.js';
-import { EditSheet } from './EditSheet.js';
+import { EditSheet, TextField } from '../ui/index.js';
 
 export function RenameSessionSheet({ session }) {
   const { t } = useTranslation();

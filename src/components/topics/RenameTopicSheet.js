@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { findNameProblem } from '../../services/topics/topicNames.js';
-import { EditSheet } from '../sessions/EditSheet.js';
-import { TextField } from '../ui/index.js';
+import { EditSheet, TextField } from '../ui/index.js';
 
 export function RenameTopicSheet({ topic }) {
   const { t } = useTranslation();

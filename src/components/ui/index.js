@@ -5,6 +5,7 @@ export { CheckboxCard } from './CheckboxCard.js';
 export { Chip } from './Chip.js';
 export { DateTimeRow } from './DateTimeRow.js';
 export { DeleteRow } from './DeleteRow.js';
+export { EditSheet } from './EditSheet.js';
 export { EmptyState } from './EmptyState.js';
 export { HaloIcon } from './HaloIcon.js';
 export { HeroCard } from './HeroCard.js';

@@ -1,5 +1,6 @@
 import { countCharacters, MAX_NOTES_LENGTH } from 'afterword-functions/domain/limits';
 import { useRef, useState } from 'react';
+import { useDiscardGuard } from '../useDiscardPrompt.js';
 import { useServices } from '../useServices.js';
 
 /**
@@ -11,6 +12,7 @@ export function useRecapNotes(recap) {
   const [typedText, setTypedText] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   const editRef = useRef({ baseRecap: null, text: null, isSaving: false });
+  useDiscardGuard(hasFailed || countCharacters(typedText ?? '') > MAX_NOTES_LENGTH);
 
   async function saveLatestText(edit) {
     while (edit.text !== edit.baseRecap.userNotes) {

@@ -8,7 +8,9 @@ import { useGoBack } from '../../hooks/useGoBack.js';
 import { useIsHeightCompact } from '../../hooks/useIsHeightCompact.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/metrics.js';
-import { Button, Sheet, Text } from '../ui/index.js';
+import { Button } from './Button.js';
+import { Sheet } from './Sheet.js';
+import { Text } from './Text.js';
 
 const TITLE_TYPE = { maxScale: 1.25 };
 
