@@ -70,7 +70,12 @@ export default defineConfig([
   },
   {
     // These files hold functions that Playwright runs inside the preview.
-    files: ['dev/screenshots/**', 'dev/benchmarks/**', 'test/browser/**'],
+    files: [
+      'dev/screenshots/**',
+      'dev/scripts/screenshots.js',
+      'dev/benchmarks/**',
+      'test/browser/**',
+    ],
     languageOptions: { globals: { afterword: 'readonly' } },
   },
   {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat.js';
 import { useServices } from '../../hooks/useServices.js';
-import { EditSheet } from '../sessions/EditSheet.js';
+import { EditSheet } from '../ui/index.js';
 import { StartFields } from './StartFields.js';
 
 export function MoveOccurrenceSheet({ appointment, date }) {
