@@ -42,6 +42,17 @@ test('an answer is saved with its prompt and shows its topic', async () => {
   expect(await getReflections()).toMatchObject([{ body: WORK_TEXT, promptId: 'general-lighter' }]);
 });
 
+test('a reflection saved while the tab is not focused is listed on return', async () => {
+  await renderApp(phone, '/reflect');
+  await screen.findByText(PROMPT_TEXT);
+  await press(/Home/, 'tab');
+  await act(() => phone.services.reflections.create({ body: WORK_TEXT }));
+
+  await press(/Reflect/, 'tab');
+
+  expect(await screen.findByText(WORK_TEXT)).toBeOnTheScreen();
+});
+
 test('a dismissed prompt returns with Undo', async () => {
   await renderApp(phone, '/reflect');
   await press(`Dismiss “${PROMPT_TEXT}”`);
