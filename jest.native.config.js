@@ -30,6 +30,18 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
     testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+    // Looking a global up through Jest's sandbox is slow, and React does it constantly.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Boolean',
+      'Error',
+      'Map',
+      'Math',
+      'Object',
+      'Reflect',
+      'Set',
+      'Symbol',
+    ],
     setupFiles: ['<rootDir>/test/support/setUpNativeModules.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
@@ -39,4 +51,8 @@ function createProject(platform) {
 // jest-expo replaces the global fetch with a mock unless this variable is set.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

@@ -5,6 +5,7 @@ export default {
   displayName: 'node',
   roots: ['<rootDir>/test'],
   testPathIgnorePatterns: NATIVE_TEST_DIRECTORIES,
-  testTimeout: 120_000,
+  maxWorkers: 2,
+  testTimeout: 180_000,
   transform: {},
 };

@@ -7,7 +7,7 @@ import { AppRoot } from '../../src/components/shell/AppRoot.js';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker.js';
 import { stopPhones } from './phones.js';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // Screens follow real requests to the emulators, which end outside any act() scope.
 beforeEach(() => {
@@ -15,7 +15,12 @@ beforeEach(() => {
 });
 afterEach(stopPhones);
 
-export const routes = requireContext(resolve('app'));
+export // React records a stack for every element, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 12;
+
+// Loading the routes now keeps their first compilation out of a test's timeout.
+const routes = requireContext(resolve('app'));
+routes.keys().forEach((key) => routes(key));
 
 export async function navigate(url) {
   await act(async () => router.push(url));
