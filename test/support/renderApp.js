@@ -15,11 +15,11 @@ beforeEach(() => {
 });
 afterEach(stopPhones);
 
-export // React records a stack for every element, and Jest raises the depth to 100 frames.
+// React records a stack for every element, and Jest raises the depth to 100 frames.
 Error.stackTraceLimit = 12;
 
 // Loading the routes now keeps their first compilation out of a test's timeout.
-const routes = requireContext(resolve('app'));
+export const routes = requireContext(resolve('app'));
 routes.keys().forEach((key) => routes(key));
 
 export async function navigate(url) {
