@@ -4,7 +4,7 @@ import { findNearbyEntries, findReplacements, joinNotes } from './replacementRul
 /** Applies the 30-minute rule to stored entries. `onReplace(latestId, olderEntry)` reports each. */
 export function createEntryMerger({ records, onReplace }) {
   const checkedInstantsById = new Map();
-  let checkedEntries = null;
+  let checkedEntries = [];
 
   /** Resolves to false when the target is gone or the joined note would exceed the limit. */
   async function copyNote(sourceEntry, targetId) {
@@ -28,11 +28,16 @@ export function createEntryMerger({ records, onReplace }) {
     onReplace(latestId, olderEntry);
   }
 
+  /** Most entries keep their index between calls, and that test is cheaper than a lookup by ID. */
+  function isUnchecked(entry, index) {
+    return entry !== checkedEntries[index] && checkedInstantsById.get(entry.id) !== entry.at;
+  }
+
   /** Sorts and compares only the entries near those that are new or moved since the last call. */
   async function mergeEntries() {
     const entries = await records.getAll('moodEntries');
     if (entries === checkedEntries) return;
-    const uncheckedEntries = entries.filter(({ id, at }) => checkedInstantsById.get(id) !== at);
+    const uncheckedEntries = entries.filter(isUnchecked);
     if (uncheckedEntries.length > 0) await mergeNearbyEntries(entries, uncheckedEntries);
     checkedEntries = entries;
   }

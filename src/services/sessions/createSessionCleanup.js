@@ -67,6 +67,10 @@ export function createSessionCleanup(dependencies) {
     }
   }
 
+  function listRecapsToRedact() {
+    return filterLoaded('recaps', ({ sessionIds }) => sessionIds?.some(isDeleted));
+  }
+
   async function removeAll() {
     if (isStopped) return;
     await removeLocalData();
@@ -79,8 +83,7 @@ export function createSessionCleanup(dependencies) {
     await records.purge('topicMentions', getIds(mentions));
     const prompts = filterLoaded('prompts', ({ sourceSessionId }) => isDeleted(sourceSessionId));
     await records.purge('prompts', getIds(prompts));
-    const recaps = filterLoaded('recaps', ({ sessionIds }) => sessionIds?.some(isDeleted));
-    await records.redact('recaps', getIds(recaps), EMPTY_RECAP_FIELDS);
+    await records.redact('recaps', getIds(listRecapsToRedact()), EMPTY_RECAP_FIELDS);
   }
 
   /** A scan after each page of a restore would take quadratic time, so one follows its end. */
@@ -96,11 +99,14 @@ export function createSessionCleanup(dependencies) {
   }
 
   function start() {
-    const collections = DERIVED_COLLECTIONS.filter((name) => name !== 'topicMentions');
     unsubscribers = [
-      ...['sessions', ...collections].map((name) =>
+      ...['sessions', 'keyMoments', 'prompts', 'homework'].map((name) =>
         records.getStore(name).subscribe(scheduleCleanup),
       ),
+      // Each saved mood or reflection regenerates a due recap, which must not cause a full scan.
+      records.getStore('recaps').subscribe(() => {
+        if (listRecapsToRedact().length > 0) scheduleCleanup();
+      }),
       // Only a load or a pull adds a deleted session's mention, so tagging causes no scan.
       records.getStore('topicMentions').subscribe((_, previous) => {
         if (previous.records === undefined) scheduleCleanup();
