@@ -66,6 +66,20 @@ describe('deletion', () => {
     });
   });
 
+  test('it removes the quoted text of a recap that arrives afterwards', async () => {
+    const { phone, sessionId } = await launchPhoneWithSession();
+    const { sessions, records, network } = phone.services;
+    network.setOnline(false);
+    await sessions.remove(sessionId);
+
+    await records.applyServerRecords('recaps', [
+      { id: 'recap', revision: 1, sessionIds: [sessionId], summary: 'Quoted' },
+    ]);
+
+    await waitForState(records.getStore('recaps'), (state) => state.records[0].summary === null);
+    expect(await records.get('recaps', 'recap')).toMatchObject({ summary: null, sessionIds: [] });
+  });
+
   test('homework accepted offline outlasts it, whichever reaches the server first', async () => {
     const { phone, sessionId } = await launchPhoneWithSession();
     const { api, sync, sessions, records, network, database } = phone.services;
