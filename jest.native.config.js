@@ -7,19 +7,20 @@ export const NATIVE_TEST_DIRECTORIES = [
   'widgets',
 ].map((name) => `<rootDir>/test/${name}/`);
 
-const UNTRANSPILED_PACKAGES = [
-  '@?react-native',
-  '@?expo',
+/** These packages need Expo's Babel preset, for Flow, platform constants or native components. */
+const BABEL_PACKAGES = ['@?react-native', '@?expo', '@gorhom', '@kingstinct', '@react-navigation'];
+
+/** These need only their syntax converted, which Sucrase does many times faster. */
+const SUCRASE_PACKAGES = [
   '@?firebase',
   '@formatjs',
-  '@gorhom',
-  '@kingstinct',
   '@noble',
-  '@react-navigation',
   '@shopify/flash-list',
   'd3-hierarchy',
   'p-limit',
   'p-timeout',
+  'react-native-reanimated',
+  'react-native-worklets',
   'standard-navigation',
   'yocto-queue',
 ];
@@ -43,8 +44,15 @@ function createProject(platform) {
       'Symbol',
     ],
     setupFiles: ['<rootDir>/test/support/setUpNativeModules.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transform: {
+      [`/node_modules/(${SUCRASE_PACKAGES.join('|')}).*\\.m?[jt]sx?$`]: [
+        '@sucrase/jest-plugin',
+        { jsxRuntime: 'automatic', production: true },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...SUCRASE_PACKAGES].join('|')})`,
+    ],
   };
 }
 
@@ -54,5 +62,6 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 export default {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1200MB',
   testTimeout: 180_000,
 };

@@ -10,6 +10,8 @@ export async function signInAsTestUser({ services, admin, email, isOnboarded = t
     { disclaimerAckAt: now, onboardedAt: isOnboarded ? now : null, ...profile },
   ]);
   const { userServices } = services.account.store.getState();
-  await userServices.sync.syncNow();
+  // The push waits for the sync that signing in started, so only the profile is left to pull.
+  await userServices.sync.pushNow();
+  await userServices.sync.pull(['profile']);
   return userServices;
 }

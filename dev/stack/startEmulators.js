@@ -45,6 +45,8 @@ export function startEmulators({ host, env, shouldKeepData, onLine }) {
     env: {
       ...env,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Java's optimizing compiler and parallel collector cost more CPU here than they save.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
     },
